@@ -1,0 +1,3 @@
+<resources>
+    <color name="workspace">#15191b</color>
+</resources>
