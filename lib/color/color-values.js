@@ -1,0 +1,42 @@
+import tinycolor from 'tinycolor2';
+
+/**
+ * Components and alpha are in the range 0 to 1. Gray 0 is black, and CMYK 0 is no ink.
+ * @typedef {{space: 'rgb' | 'cmyk' | 'gray', components: number[], alpha: number}} ProcessColor
+ * @typedef {{swatchId: string, tint: number, alpha: number}} SwatchReference
+ * @typedef {ProcessColor | SwatchReference} Color
+ * @typedef {{id: string, name: string, color: ProcessColor, isSpot: boolean}} Swatch
+ */
+
+export function createColor(space, components, alpha = 1) {
+  return {space, components, alpha};
+}
+
+/** Parses a hex or CSS color. Returns null if `text` is not a color. */
+export function parseColor(text) {
+  const parsedColor = tinycolor(text);
+  if (!parsedColor.isValid()) {
+    return null;
+  }
+  const {r, g, b, a} = parsedColor.toRgb();
+  return createColor('rgb', [r / 255, g / 255, b / 255], a);
+}
+
+export function formatHexColor({components: [red, green, blue]}) {
+  return tinycolor({
+    r: Math.round(red * 255),
+    g: Math.round(green * 255),
+    b: Math.round(blue * 255),
+  }).toHexString();
+}
+
+/** Returns the process color of `color`, with the tint of a swatch reference applied. */
+export function resolveColor(color, swatches) {
+  if (!color.swatchId) {
+    return color;
+  }
+  const {space, components} = swatches.get(color.swatchId).color;
+  const applyTint = (value) =>
+    space === 'cmyk' ? value * color.tint : 1 - (1 - value) * color.tint;
+  return createColor(space, components.map(applyTint), color.alpha);
+}

@@ -1,0 +1,158 @@
+import {CorruptFileError, createRange} from '../../runtime';
+import {
+  D50_WHITE,
+  SRGB_TO_XYZ,
+  applyMatrix3,
+  convertLabToXyz,
+  convertXyzToLab,
+  decodeSrgb,
+  encodeSrgb,
+  invertMatrix3,
+} from '../color-spaces';
+import {
+  invertCurve,
+  readCurve,
+  readFixedNumbers,
+  readSignature,
+} from './curves';
+import {readLookupTable} from './lookup-tables';
+
+/**
+ * Converts between device components in 0…1 and XYZ relative to D50.
+ * @typedef {object} ColorProfile
+ * @property {'rgb' | 'cmyk' | 'gray' | 'lab'} space
+ * @property {(components: number[], intent: string) => number[]} convertToXyz
+ * @property {(xyz: number[], intent: string) => number[]} convertFromXyz
+ */
+
+const HEADER_BYTE_SIZE = 132;
+const SPACES = {'RGB ': 'rgb', CMYK: 'cmyk', GRAY: 'gray'};
+const TABLE_INDEXES = {perceptual: 0, relative: 1, saturation: 2};
+const XYZ_ENCODING_SCALE = 0xffff / 0x8000;
+
+function createMatrixProfile(matrix, decodeCurves, encodeCurves) {
+  const inverseMatrix = invertMatrix3(matrix);
+  return {
+    space: 'rgb',
+    convertToXyz: (rgb) =>
+      applyMatrix3(
+        matrix,
+        rgb.map((value, index) => decodeCurves[index](value)),
+      ),
+    convertFromXyz: (xyz) =>
+      applyMatrix3(inverseMatrix, xyz).map((value, index) =>
+        encodeCurves[index](value),
+      ),
+  };
+}
+
+function createGrayProfile(decodeCurve, encodeCurve) {
+  return {
+    space: 'gray',
+    convertToXyz: ([gray]) =>
+      D50_WHITE.map((value) => value * decodeCurve(gray)),
+    convertFromXyz: (xyz) => [encodeCurve(xyz[1])],
+  };
+}
+
+function createTableProfile(view, space, tagOffsets) {
+  const isLab = readSignature(view, 20) === 'Lab ';
+  const readTables = (prefix) =>
+    createRange(0, 3).map((index) => {
+      const offset =
+        tagOffsets.get(`${prefix}${index}`) ?? tagOffsets.get(`${prefix}0`);
+      return offset && readLookupTable(view, offset);
+    });
+  const inputTables = readTables('A2B');
+  const outputTables = readTables('B2A');
+  return {
+    space,
+    isInputOnly: !outputTables[0],
+    convertToXyz(components, intent) {
+      const {evaluate, labScale} = inputTables[TABLE_INDEXES[intent]];
+      const values = evaluate(components);
+      return isLab
+        ? convertLabToXyz([
+            values[0] * labScale * 100,
+            values[1] * labScale * 255 - 128,
+            values[2] * labScale * 255 - 128,
+          ])
+        : values.map((value) => value * XYZ_ENCODING_SCALE);
+    },
+    convertFromXyz(xyz, intent) {
+      const {evaluate, labScale} = outputTables[TABLE_INDEXES[intent]];
+      if (!isLab) {
+        return evaluate(xyz.map((value) => value / XYZ_ENCODING_SCALE));
+      }
+      const lab = convertXyzToLab(xyz);
+      return evaluate([
+        lab[0] / 100 / labScale,
+        (lab[1] + 128) / 255 / labScale,
+        (lab[2] + 128) / 255 / labScale,
+      ]);
+    },
+  };
+}
+
+function readTagOffsets(view) {
+  const isProfile =
+    view.byteLength >= HEADER_BYTE_SIZE && readSignature(view, 36) === 'acsp';
+  if (
+    !isProfile ||
+    HEADER_BYTE_SIZE + 12 * view.getUint32(128) > view.byteLength
+  ) {
+    throw new CorruptFileError('ICC profile has an invalid header');
+  }
+  return new Map(
+    createRange(0, view.getUint32(128)).map((index) => {
+      const entryOffset = HEADER_BYTE_SIZE + 12 * index;
+      return [
+        readSignature(view, entryOffset),
+        view.getUint32(entryOffset + 4),
+      ];
+    }),
+  );
+}
+
+/** Parses an RGB, gray or CMYK profile of ICC version 2 or 4. */
+export function parseIccProfile(bytes) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const tagOffsets = readTagOffsets(view);
+  const space = SPACES[readSignature(view, 16)];
+  const readCurveTag = (name) => readCurve(view, tagOffsets.get(name)).evaluate;
+  if (space && tagOffsets.has('A2B0')) {
+    return createTableProfile(view, space, tagOffsets);
+  }
+  if (space === 'gray' && tagOffsets.has('kTRC')) {
+    const curve = readCurveTag('kTRC');
+    return createGrayProfile(curve, invertCurve(curve));
+  }
+  if (space === 'rgb' && tagOffsets.has('rXYZ')) {
+    const columns = ['rXYZ', 'gXYZ', 'bXYZ'].map((name) =>
+      readFixedNumbers(view, tagOffsets.get(name) + 8, 3),
+    );
+    const matrix = createRange(0, 3).flatMap((row) =>
+      columns.map((column) => column[row]),
+    );
+    const curves = ['rTRC', 'gTRC', 'bTRC'].map(readCurveTag);
+    return createMatrixProfile(matrix, curves, curves.map(invertCurve));
+  }
+  throw new CorruptFileError(
+    `ICC profile for "${readSignature(view, 16)}" has no supported transform`,
+  );
+}
+
+export const SRGB_PROFILE = createMatrixProfile(
+  SRGB_TO_XYZ,
+  new Array(3).fill(decodeSrgb),
+  new Array(3).fill(encodeSrgb),
+);
+
+export const GRAY_PROFILE = createGrayProfile(decodeSrgb, encodeSrgb);
+
+/** Its components are L, a and b in their usual ranges, not 0…1. */
+export const LAB_PROFILE = {
+  space: 'lab',
+  convertToXyz: convertLabToXyz,
+  convertFromXyz: convertXyzToLab,
+};

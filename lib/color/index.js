@@ -1,0 +1,5 @@
+export * from './color-spaces';
+export * from './color-values';
+export * from './convert-color';
+export * from './icc/profile';
+export * from './icc/transform';

@@ -1,0 +1,6 @@
+export * from './asset-store';
+export * from './autosave';
+export * from './codec';
+export * from './document-repository';
+export * from './document-storage';
+export * from './free-space';
