@@ -1,0 +1,93 @@
+import {assertFileSize} from '../document';
+import {
+  CancellationError,
+  CorruptFileError,
+  UserError,
+  throwIfCancelled,
+} from '../runtime';
+import {assertFreeSpace} from '../storage';
+import {IMPORT_FORMATS} from './format-table';
+import {removeExtension} from './shared/file-names';
+
+const HEADER_BYTE_SIZE = 64 * 1024;
+// An import stores a copy of the file, and the images and tiles that it derives from it.
+const STORAGE_FACTOR = 4;
+const MIN_FREE_BYTE_SIZE = 8 * 1024 ** 2;
+
+/**
+ * What an importer could not map exactly. `message` is in the user's words, and entries with the
+ * same message are shown together.
+ * @typedef {{message: string, layerId?: string}} ReportEntry
+ */
+
+async function identifyFormat(reader) {
+  const header = await reader.readRange(0, HEADER_BYTE_SIZE);
+  for (const format of IMPORT_FORMATS) {
+    if (await format.importer.matches(header, reader)) return format;
+  }
+  throw new CorruptFileError('no importer matches the file signature');
+}
+
+/**
+ * Copies a picked file into `assetStore` and converts it. Resolves to the document, which is not
+ * stored yet. `options` goes to the importer.
+ */
+export async function readDocument({
+  services,
+  file,
+  assetStore,
+  options = {},
+  signal,
+  onProgress = () => {},
+}) {
+  const {fileSystem} = services;
+  const assertImportSpace = () =>
+    assertFreeSpace(
+      fileSystem,
+      file.byteSize * STORAGE_FACTOR + MIN_FREE_BYTE_SIZE,
+      'import this file',
+    );
+  assertFileSize(file.byteSize);
+  await assertImportSpace();
+  try {
+    const copiedAsset = await assetStore.copyPickedFile(file);
+    assertFileSize(copiedAsset.byteSize);
+    const reader = assetStore.createReader(copiedAsset);
+    const format = await identifyFormat(reader);
+    const sourceAsset = {...copiedAsset, format: format.id};
+    const {importDocument} = await format.importer.load();
+    const {document, report} = await importDocument({
+      reader,
+      sourceAsset,
+      assetStore,
+      services,
+      options,
+      signal,
+      onProgress,
+    });
+    throwIfCancelled(signal);
+    if (!document.assets.has(sourceAsset.id)) {
+      document.assets.set(sourceAsset.id, sourceAsset);
+    }
+    return {
+      ...document,
+      name: removeExtension(file.name),
+      sourceAssetId: sourceAsset.id,
+      importReport: report,
+    };
+  } catch (error) {
+    if (error instanceof UserError || error instanceof CancellationError)
+      throw error;
+    if ((await fileSystem.getFreeByteSize()) < MIN_FREE_BYTE_SIZE)
+      await assertImportSpace();
+    // Parsers fail in arbitrary ways on damaged data, for example by reading past its end.
+    throw new CorruptFileError(error.stack);
+  }
+}
+
+/** Imports a picked file as a new document. After a failure, nothing is created. */
+export function importFile({repository, ...request}) {
+  return repository.addDocument((assetStore) =>
+    readDocument({...request, assetStore}),
+  );
+}

@@ -1,0 +1,3 @@
+export * from './export-file';
+export * from './format-table';
+export * from './import-file';

@@ -1,0 +1,116 @@
+import {getContainerMatrix, locatePage} from '../../document';
+import {createScale, multiplyMatrices} from '../../geometry';
+import {
+  PictureTarget,
+  SurfaceTarget,
+  createCanvasTarget,
+  drawIsolated,
+  drawItems,
+  getPaddedBounds,
+} from '../compositor';
+import {recordPictureTask} from '../skia';
+import {splitIntoSegments} from './segments';
+import {drawTiles, listTiles} from './tiles';
+
+// Skia rasterizes nested picture shaders recursively, and deeper nesting overflows its stack.
+const MAX_PICTURE_SNAPSHOT_COUNT = 5;
+
+/** Draws a spread in each frame of an interaction, from cached segments and live layers. */
+export class LiveComposite {
+  constructor(context, tileCache, {spread, activeIds}) {
+    Object.assign(this, {context, tileCache, activeIds, spreadId: spread.id});
+    this.segments = splitIntoSegments(context, spread, activeIds);
+    this.preparedScale = null;
+    this.snapshotCount = 0;
+  }
+
+  getPaddedView(spreadView) {
+    const {spread, scale, bounds} = spreadView;
+    return {
+      spread,
+      scale,
+      bounds: getPaddedBounds(this.context, spread, {
+        matrix: createScale(scale),
+        bounds,
+      }),
+    };
+  }
+
+  findMissingTile(spreadView) {
+    const paddedView = this.getPaddedView(spreadView);
+    return this.segments
+      .filter(({isCached}) => isCached)
+      .flatMap((segment) => listTiles(paddedView, segment))
+      .filter(({key}) => !this.tileCache.getTile(key))[0];
+  }
+
+  isReady(spreadView) {
+    return (
+      this.preparedScale === spreadView.scale &&
+      !this.findMissingTile(spreadView)
+    );
+  }
+
+  /** A task that records one frame and discards it, to load what the live layers need. */
+  *prepareLayers(spreadView, passOptions) {
+    const picture = yield* recordPictureTask(this.context.Skia, (canvas) =>
+      this.drawSpread(canvas, spreadView, passOptions),
+    );
+    picture.dispose();
+    this.preparedScale = spreadView.scale;
+  }
+
+  getItems(layerIds, scale) {
+    const {document} = this.context;
+    return [...layerIds].map((id) => {
+      const layer = document.layers.get(id);
+      return {
+        layer,
+        parentMatrix: multiplyMatrices(
+          createScale(scale),
+          getContainerMatrix(document, layer),
+        ),
+        pageIndex: locatePage(document, layer.pageId).pageIndex,
+      };
+    });
+  }
+
+  *drawSpread(canvas, spreadView, passOptions) {
+    const {context, tileCache, segments} = this;
+    const paddedView = this.getPaddedView(spreadView);
+    const {bounds, scale} = paddedView;
+    const usesSurfaces = this.snapshotCount > MAX_PICTURE_SNAPSHOT_COUNT;
+    let snapshotCount = 0;
+    const countSnapshot = () => {
+      snapshotCount += 1;
+      this.snapshotCount = Math.max(this.snapshotCount, snapshotCount);
+    };
+    const createTarget = (targetBounds) =>
+      usesSurfaces
+        ? new SurfaceTarget(context, targetBounds)
+        : new PictureTarget(context, targetBounds, countSnapshot);
+    const pass = {...passOptions, context, createTarget};
+    const itemLists = segments.map(({isCached, layerIds}) =>
+      isCached ? [] : this.getItems(layerIds, scale),
+    );
+
+    function* drawSegments(target) {
+      for (const [index, segment] of segments.entries()) {
+        if (segment.isCached)
+          drawTiles(
+            context.Skia,
+            target.getCanvas(),
+            tileCache,
+            listTiles(paddedView, segment),
+          );
+        else yield* drawItems(pass, target, itemLists[index]);
+      }
+    }
+    const readsBackdrop = itemLists
+      .flat()
+      .some(({layer}) => context.scene.readsBackdrop(layer.id));
+    yield* readsBackdrop
+      ? drawIsolated(pass, {canvas, bounds, readsBackdrop}, drawSegments)
+      : drawSegments(createCanvasTarget(canvas, bounds));
+  }
+}

@@ -1,0 +1,3 @@
+export * from './decode-image';
+export * from './draw-image-asset';
+export {prepareImageAsset} from './image-pyramid';

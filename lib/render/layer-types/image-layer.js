@@ -1,0 +1,16 @@
+import {createBounds} from '../../geometry';
+import {drawImageAsset} from '../images';
+
+export const imageLayerType = {
+  getBounds(layer, {document}) {
+    const {width, height} = document.assets.get(layer.params.assetId);
+    return createBounds(0, 0, width, height);
+  },
+  draw(canvas, layer, view) {
+    return drawImageAsset(
+      canvas,
+      view.context.document.assets.get(layer.params.assetId),
+      view,
+    );
+  },
+};

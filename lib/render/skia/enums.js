@@ -1,0 +1,20 @@
+// This module of the package loads without React Native.
+export {
+  AlphaType,
+  BlendMode,
+  BlurStyle,
+  ClipOp,
+  ColorType,
+  FillType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  PaintStyle,
+  PathOp,
+  PathVerb,
+  PointMode,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+  VertexMode,
+} from '@shopify/react-native-skia/lib/commonjs/skia/types';

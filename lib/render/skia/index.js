@@ -1,0 +1,5 @@
+export * from './disposal-scope';
+export * from './drawing';
+export * from './enums';
+export * from './images';
+export * from './paths';

@@ -1,0 +1,2 @@
+export * from './layer-geometry';
+export * from './paints';
