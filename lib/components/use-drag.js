@@ -1,0 +1,38 @@
+import {useMemo, useRef} from 'react';
+import {PanResponder} from 'react-native';
+
+/**
+ * Returns the props of a view that tracks one finger. Each handler receives `{x, y, dx, dy}` in
+ * the view's coordinates. The view's children need `pointerEvents: 'none'`.
+ */
+export function useDrag(handlers) {
+  const handlersRef = useRef(handlers);
+  handlersRef.current = handlers;
+  return useMemo(() => {
+    let origin;
+    const createListener =
+      (name) =>
+      (event, {dx, dy}) =>
+        handlersRef.current[name]?.({
+          x: origin.x + dx,
+          y: origin.y + dy,
+          dx,
+          dy,
+        });
+    return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
+      onShouldBlockNativeResponder: () => !handlersRef.current.allowsScrolling,
+      onPanResponderGrant(event, gesture) {
+        origin = {
+          x: event.nativeEvent.locationX,
+          y: event.nativeEvent.locationY,
+        };
+        createListener('onStart')(event, gesture);
+      },
+      onPanResponderMove: createListener('onMove'),
+      onPanResponderRelease: createListener('onEnd'),
+      onPanResponderTerminate: createListener('onCancel'),
+    }).panHandlers;
+  }, []);
+}

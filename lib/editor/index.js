@@ -1,0 +1,11 @@
+export {default as CanvasView} from './canvas/CanvasView';
+export * from './canvas/overlay';
+export * from './editor';
+export * from './editor-context';
+export {default as LayersPanel} from './layers/LayersPanel';
+export * from './painting';
+export {default as ColorButton} from './panels/ColorButton';
+export {default as Panel, PanelCloseContext} from './panels/Panel';
+export {default as PropertiesPanel} from './properties/PropertiesPanel';
+export {default as SpreadThumbnail} from './thumbnails/SpreadThumbnail';
+export * from './thumbnails/use-thumbnail';

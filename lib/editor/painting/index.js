@@ -1,0 +1,2 @@
+export * from './paint-target';
+export * from './stroke-tool';

@@ -1,0 +1,4 @@
+export * from './app-context';
+export * from './hooks';
+export * from './persistent-store';
+export * from './settings-store';

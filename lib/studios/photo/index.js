@@ -1,0 +1,24 @@
+import AdjustmentSection from './AdjustmentSection';
+import AdjustmentsPanel from './AdjustmentsPanel';
+
+export const photoStudio = {
+  id: 'photo',
+  label: 'Photo',
+  icon: 'image-outline',
+  tools: [],
+  panels: [
+    {
+      label: 'Adjustments',
+      icon: 'contrast-circle',
+      Component: AdjustmentsPanel,
+    },
+  ],
+  propertySections: [
+    {
+      id: 'adjustment',
+      appliesTo: (layers) =>
+        layers.length === 1 && layers[0].type === 'adjustment',
+      Component: AdjustmentSection,
+    },
+  ],
+};

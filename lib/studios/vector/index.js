@@ -1,0 +1,6 @@
+export const vectorStudio = {
+  id: 'vector',
+  label: 'Vector',
+  icon: 'vector-curve',
+  tools: [],
+};
