@@ -1,0 +1,23 @@
+// The standalone Hermes VM is older than the phone's, and has no native modules. This module adds
+// only what the phone has and the VM lacks.
+
+globalThis.performance ??= {now: Date.now};
+globalThis.console ??= {log() {}, warn() {}, error() {}};
+globalThis.crypto ??= {
+  getRandomValues(array) {
+    array.set(array.map(() => Math.random() * 2 ** 32));
+    return array;
+  },
+};
+
+function getElementAt(index) {
+  return this[index < 0 ? this.length + index : index];
+}
+
+[Array, String, Object.getPrototypeOf(Uint8Array)].forEach(({prototype}) => {
+  Object.defineProperty(prototype, 'at', {
+    value: getElementAt,
+    writable: true,
+    configurable: true,
+  });
+});

@@ -1,0 +1,32 @@
+import {readFile, stat} from 'node:fs/promises';
+import {basename, join} from 'node:path';
+
+import {createMemoryFileSystem} from './file-system';
+import {createKeyValueStore} from './key-value-store';
+import {createNetwork} from './network';
+import {createNodeGraphics} from './node-graphics';
+
+const ASSET_DIRECTORY = join(__dirname, '../../assets');
+
+/** Returns the services for tests, benchmarks and `convert`. Files are kept in memory. */
+export async function createNodeServices() {
+  const graphics = await createNodeGraphics();
+  return {
+    graphics,
+    fileSystem: createMemoryFileSystem({Skia: graphics.Skia}),
+    keyValueStore: createKeyValueStore(),
+    secureStore: createKeyValueStore(),
+    network: createNetwork(),
+    loadBundledAsset: async (path) =>
+      new Uint8Array(await readFile(join(ASSET_DIRECTORY, path))),
+  };
+}
+
+/** Returns a file on disk in the form that a picker would. */
+export async function pickLocalFile(path) {
+  return {
+    name: basename(path),
+    byteSize: (await stat(path)).size,
+    readBytes: () => readFile(path),
+  };
+}
