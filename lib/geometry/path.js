@@ -117,3 +117,45 @@ export function getSubpathsBounds(subpaths) {
     ? {minX: x.min, minY: y.min, maxX: x.max, maxY: y.max}
     : null;
 }
+
+/** Returns the point at the parameter `t`, from 0 to 1, of the segment between two nodes. */
+export function getSegmentPoint(start, end, t) {
+  const s = 1 - t;
+  const getCoordinate = (axis) =>
+    s * s * s * start[axis] +
+    3 * s * t * (s * start.outHandle[axis] + t * end.inHandle[axis]) +
+    t * t * t * end[axis];
+  return {x: getCoordinate('x'), y: getCoordinate('y')};
+}
+
+/** Returns the exact area of a subpath as if it were closed. It is positive for a clockwise one. */
+export function getSignedArea({nodes}) {
+  const getCrossProduct = (first, second) =>
+    first.x * second.y - first.y * second.x;
+  let area = 0;
+  forEachSegment({isClosed: true, nodes}, (p0, p3) => {
+    const p1 = p0.outHandle;
+    const p2 = p3.inHandle;
+    area +=
+      6 * (getCrossProduct(p0, p1) + getCrossProduct(p2, p3)) +
+      3 *
+        (getCrossProduct(p0, p2) +
+          getCrossProduct(p1, p2) +
+          getCrossProduct(p1, p3)) +
+      getCrossProduct(p0, p3);
+  });
+  return area / 20;
+}
+
+export function reverseSubpath({isClosed, nodes}) {
+  return {
+    isClosed,
+    nodes: nodes
+      .map((node) => ({
+        ...node,
+        inHandle: node.outHandle,
+        outHandle: node.inHandle,
+      }))
+      .reverse(),
+  };
+}

@@ -1,16 +1,22 @@
-import {expandBounds, getSubpathsBounds} from '../../geometry';
-import {createSkiaPath, runInScope} from '../skia';
-import {createFillPaint, createStrokePaint, getVectorSubpaths} from '../vector';
+import {expandBounds} from '../../geometry';
+import {
+  drawSubpaths,
+  getEditablePathBounds,
+  getVectorSubpaths,
+} from '../vector';
 
 function getStrokeMargin(stroke) {
-  return stroke
-    ? (stroke.width / 2) *
-        Math.max(Math.SQRT2, stroke.join === 'miter' ? stroke.miterLimit : 1)
-    : 0;
+  if (!stroke) return 0;
+  const reach =
+    stroke.alignment === 'outside' ? stroke.width : stroke.width / 2;
+  return (
+    reach *
+    Math.max(Math.SQRT2, stroke.join === 'miter' ? stroke.miterLimit : 1)
+  );
 }
 
 function getFrame(layer, context) {
-  return getSubpathsBounds(getVectorSubpaths(layer, context));
+  return getEditablePathBounds(context, getVectorSubpaths(layer, context));
 }
 
 export const vectorLayerType = {
@@ -20,18 +26,11 @@ export const vectorLayerType = {
     return frame && expandBounds(frame, getStrokeMargin(layer.params.stroke));
   },
   record(canvas, layer, context) {
-    const {fill, stroke, fillRule} = layer.params;
-    runInScope((scope) => {
-      const path = scope.add(
-        createSkiaPath(
-          context.Skia,
-          getVectorSubpaths(layer, context),
-          fillRule,
-        ),
-      );
-      if (fill) canvas.drawPath(path, createFillPaint(context, scope, fill));
-      if (stroke)
-        canvas.drawPath(path, createStrokePaint(context, scope, stroke));
-    });
+    drawSubpaths(
+      canvas,
+      context,
+      getVectorSubpaths(layer, context),
+      layer.params,
+    );
   },
 };

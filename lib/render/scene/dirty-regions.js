@@ -31,10 +31,11 @@ export class DirtyRegions {
     }
   }
 
-  /** Adds all that `layer` affects. For a mask, that is the layer that it belongs to. */
+  /** Adds all that `layer` affects. For a mask or an operand of a live boolean, that is its parent. */
   addLayer(layer) {
-    if (layer.maskSettings) {
-      this.addLayer(this.context.document.layers.get(layer.parentId));
+    const parent = this.context.document.layers.get(layer.parentId);
+    if (layer.maskSettings || parent?.type === 'vector') {
+      this.addLayer(parent);
     } else {
       this.addLocalBounds(layer, this.context.scene.getContentBounds(layer));
     }

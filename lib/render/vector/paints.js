@@ -1,11 +1,18 @@
-import {IDENTITY_MATRIX} from '../../geometry';
+import {getStrokeAlignment} from '../../document';
+import {IDENTITY_MATRIX, createBounds, toRect} from '../../geometry';
 import {
+  ClipOp,
+  FilterMode,
   StrokeCap,
   StrokeJoin,
   TileMode,
+  beginLayer,
   createPaint,
+  recordPicture,
+  runInScope,
   toSkiaMatrix,
 } from '../skia';
+import {createEditablePath} from './path-cache';
 
 const TILE_MODES = {
   pad: TileMode.Clamp,
@@ -24,14 +31,11 @@ export const STROKE_JOINS = {
   bevel: StrokeJoin.Bevel,
 };
 
-function createGradientShader(context, scope, gradient) {
+function createGradientShader(context, gradient, matrix) {
   const {Skia} = context;
   const colors = gradient.stops.map(({color}) => context.getSkiaColor(color));
   const offsets = gradient.stops.map(({offset}) => offset);
   const tileMode = TILE_MODES[gradient.spread ?? 'pad'];
-  const matrix = scope.add(
-    Skia.Matrix(toSkiaMatrix(gradient.transform ?? IDENTITY_MATRIX)),
-  );
   if (gradient.type === 'linear') {
     return Skia.Shader.MakeLinearGradient(
       gradient.start,
@@ -55,11 +59,42 @@ function createGradientShader(context, scope, gradient) {
   );
 }
 
+function createPatternShader(context, scope, {width, height, shapes}, matrix) {
+  const {Skia} = context;
+  const tileBounds = createBounds(0, 0, width, height);
+  const drawShapes = (canvas) =>
+    shapes.forEach((shape) => {
+      const saveCount =
+        shape.opacity < 1
+          ? beginLayer(Skia, canvas, null, {alpha: shape.opacity})
+          : canvas.save();
+      canvas.concat(toSkiaMatrix(shape.transform));
+      drawSubpaths(canvas, context, shape.subpaths, shape);
+      canvas.restoreToCount(saveCount);
+    });
+  return scope
+    .add(recordPicture(Skia, drawShapes, tileBounds))
+    .makeShader(
+      TileMode.Repeat,
+      TileMode.Repeat,
+      FilterMode.Linear,
+      matrix,
+      toRect(tileBounds),
+    );
+}
+
 /** Returns the createPaint options of a document Paint. `scope` owns their Skia objects. */
 export function getPaintOptions(context, scope, paint) {
-  return paint.type === 'solid'
-    ? {color: context.getSkiaColor(paint.color)}
-    : {shader: scope.add(createGradientShader(context, scope, paint))};
+  if (paint.type === 'solid') return {color: context.getSkiaColor(paint.color)};
+  const matrix = scope.add(
+    context.Skia.Matrix(toSkiaMatrix(paint.transform ?? IDENTITY_MATRIX)),
+  );
+  return paint.type === 'pattern'
+    ? {
+        shader: scope.add(createPatternShader(context, scope, paint, matrix)),
+        alpha: paint.opacity,
+      }
+    : {shader: scope.add(createGradientShader(context, paint, matrix))};
 }
 
 export function createFillPaint(context, scope, fill) {
@@ -86,4 +121,45 @@ export function createStrokePaint(context, scope, stroke) {
     );
   }
   return paint;
+}
+
+function drawStroke(canvas, context, scope, {path, stroke, alignment}) {
+  if (alignment === 'center') {
+    canvas.drawPath(path, createStrokePaint(context, scope, stroke));
+    return;
+  }
+  canvas.save();
+  canvas.clipPath(
+    path,
+    alignment === 'inside' ? ClipOp.Intersect : ClipOp.Difference,
+    true,
+  );
+  canvas.drawPath(
+    path,
+    createStrokePaint(context, scope, {...stroke, width: 2 * stroke.width}),
+  );
+  canvas.restore();
+}
+
+/** Draws `subpaths` in a VectorStyle. */
+export function drawSubpaths(
+  canvas,
+  context,
+  subpaths,
+  {fill, stroke, fillRule},
+) {
+  runInScope((scope) => {
+    const path = scope.add(createEditablePath(context, subpaths, fillRule));
+    // Skia would draw a width of 0 as a hairline.
+    const strokeOptions = stroke?.width > 0 && {
+      path,
+      stroke,
+      alignment: getStrokeAlignment(stroke, subpaths),
+    };
+    if (strokeOptions && stroke.isBehindFill)
+      drawStroke(canvas, context, scope, strokeOptions);
+    if (fill) canvas.drawPath(path, createFillPaint(context, scope, fill));
+    if (strokeOptions && !stroke.isBehindFill)
+      drawStroke(canvas, context, scope, strokeOptions);
+  });
 }
