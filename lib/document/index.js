@@ -1,4 +1,5 @@
 export * from './changes';
+export * from './commands/arrangement';
 export * from './commands/document';
 export * from './commands/layers';
 export * from './commands/operations';
@@ -6,6 +7,8 @@ export * from './commands/pages';
 export * from './document-history';
 export * from './document-kind';
 export * from './drafts';
+export * from './effects';
+export * from './fragments';
 export * from './layer-tree';
 export * from './limits';
 export * from './schema';

@@ -78,6 +78,24 @@ export class AssetStore {
     await this.fileSystem.move(`${path}.tmp`, path);
   }
 
+  /** Takes over an asset of `sourceStore` with its cached tiles, unless this store has it already. */
+  async moveAssetFrom(sourceStore, asset) {
+    const {fileSystem} = this;
+    if (await fileSystem.exists(this.getAssetPath(asset))) return;
+    await fileSystem.makeDirectory(`${this.directory}/${ASSET_DIRECTORY}`);
+    await fileSystem.move(
+      sourceStore.getAssetPath(asset),
+      this.getAssetPath(asset),
+    );
+    if (await fileSystem.exists(sourceStore.getCachePath(asset.id))) {
+      await fileSystem.makeDirectory(`${this.directory}/cache`);
+      await fileSystem.move(
+        sourceStore.getCachePath(asset.id),
+        this.getCachePath(asset.id),
+      );
+    }
+  }
+
   /** Removes an asset that no document state refers to. */
   async removeAsset(asset) {
     await this.fileSystem.remove(this.getAssetPath(asset));

@@ -9,6 +9,7 @@ import {
 } from '../../geometry';
 import {getLayerType} from '../layer-types';
 import {recordPictureTask, toSkiaMatrix} from '../skia';
+import {drawWithEffects} from './effects';
 import {
   blendOnto,
   drawClippedTo,
@@ -84,12 +85,21 @@ function* drawItem(pass, target, item) {
   } else {
     const blendMode =
       layer.blendMode === 'passThrough' ? 'normal' : layer.blendMode;
-    yield* blendOnto(
-      pass,
-      target,
-      {bounds, blendMode, opacity: contentOpacity},
-      (canvas) => drawWithClippedLayers(pass, canvas, item, bounds),
-    );
+    const drawLayer = (canvas, contentBounds = bounds) =>
+      drawWithClippedLayers(pass, canvas, item, contentBounds);
+    yield* layer.effects.length > 0
+      ? drawWithEffects(
+          pass,
+          target,
+          {item, bounds, blendMode, opacity},
+          drawLayer,
+        )
+      : blendOnto(
+          pass,
+          target,
+          {bounds, blendMode, opacity: contentOpacity},
+          drawLayer,
+        );
   }
 }
 

@@ -68,8 +68,13 @@ export function* blendOnto(pass, target, {bounds, blendMode, opacity}, draw) {
   );
 }
 
-export function drawPictureWith(Skia, canvas, picture, paintOptions) {
-  const saveCount = beginLayer(Skia, canvas, null, paintOptions);
+export function drawPictureWith(
+  Skia,
+  canvas,
+  picture,
+  {bounds, ...paintOptions},
+) {
+  const saveCount = beginLayer(Skia, canvas, bounds, paintOptions);
   canvas.drawPicture(picture);
   canvas.restoreToCount(saveCount);
 }

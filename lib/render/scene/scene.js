@@ -16,6 +16,7 @@ import {
   transformBounds,
   uniteBounds,
 } from '../../geometry';
+import {getEffectMargin} from '../effects/effect-margin';
 import {getLayerType} from '../layer-types';
 import {BLUR_EXTENT} from '../skia';
 import {buildStackIndex, isBackdropReader} from './stack-index';
@@ -25,7 +26,10 @@ const MIN_INDEXED_CHILD_COUNT = 32;
 
 /** Maps bounds in a layer's coordinates to all that they affect in its container. */
 function mapToContainer(layer, localBounds) {
-  const margin = BLUR_EXTENT * (layer.maskSettings?.feather ?? 0);
+  const effectMargin =
+    layer.effects.length > 0 ? getEffectMargin(layer.effects) : 0;
+  const margin =
+    effectMargin + BLUR_EXTENT * (layer.maskSettings?.feather ?? 0);
   const bounds = transformBounds(layer.transform, localBounds);
   return margin > 0 ? expandBounds(bounds, margin) : bounds;
 }
