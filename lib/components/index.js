@@ -28,6 +28,7 @@ export {default as SliderField} from './SliderField';
 export {default as SwitchField} from './SwitchField';
 export {default as TextField} from './TextField';
 export {default as Touchable} from './Touchable';
+export * from './canvas-colors';
 export * from './color-picker';
 export * from './document-options';
 export * from './theme';

@@ -9,15 +9,6 @@ export const MONOSPACE_FONT = Platform.select({
   default: 'monospace',
 });
 
-/** Colors that are drawn over the artwork, and so are the same in both themes. */
-export const CANVAS_COLORS = {
-  selection: '#247ba0',
-  handle: '#ffffff',
-  snapLine: '#ff1654',
-  guide: '#00b4d8',
-  paper: '#ffffff',
-};
-
 const TABLET_MIN_WIDTH = 700;
 
 const LIGHT_PALETTE = {

@@ -7,6 +7,7 @@ const DEFAULT_SETTINGS = {
   fingerDraws: true,
   hasSeenStylus: false,
   usesStylusPressure: true,
+  isSnappingEnabled: true,
   defaultUnit: 'mm',
   defaultColorMode: 'RGB',
   defaultPressProfile: DEFAULT_PRESS_PROFILE,

@@ -1,4 +1,4 @@
-import {CANVAS_COLORS} from '../../components/theme';
+import {CANVAS_COLORS} from '../../components/canvas-colors';
 import {getDistance} from '../../geometry';
 import {PointMode, createPaint, runInScope} from '../../render';
 

@@ -1,58 +1,53 @@
-import {FlatList} from 'react-native';
+import {useState} from 'react';
 
-import {EmptyState, IconButton} from '../../components';
-import {
-  createPixelLayer,
-  deleteLayers,
-  getSpreadLayerIds,
-} from '../../document';
-import {useEditor, useEditorState} from '../editor-context';
+import {IconButton, MenuButton, SearchField} from '../../components';
+import {useEditor, useSelectedLayers} from '../editor-context';
 import Panel from '../panels/Panel';
-import LayerRow from './LayerRow';
+import BlendControls from './BlendControls';
+import LayerList from './LayerList';
+import {getAddMenuItems, getLayerMenuItems} from './layer-menus';
+
+const styles = {
+  controls: {marginHorizontal: 16},
+};
 
 export default function LayersPanel() {
   const editor = useEditor();
-  const {document, selectedLayerIds} = useEditorState((state) => state);
-  const layerIds = [
-    ...getSpreadLayerIds(document, editor.getActiveSpread()),
-  ].reverse();
+  const layers = useSelectedLayers();
+  const [query, setQuery] = useState(null);
   const actions = (
     <>
       <IconButton
+        icon="magnify"
+        label="Search layers"
+        onPress={() => setQuery(query === null ? '' : null)}
+      />
+      <MenuButton
         icon="plus"
         label="Add layer"
-        onPress={() => editor.addLayer('Add layer', createPixelLayer())}
+        getItems={() => getAddMenuItems(editor)}
       />
-      <IconButton
-        icon="trash-can-outline"
-        label="Delete layer"
-        disabled={selectedLayerIds.length === 0}
-        onPress={() =>
-          editor.execute('Delete', (draft) =>
-            deleteLayers(draft, {layerIds: selectedLayerIds}),
-          )
-        }
+      <MenuButton
+        label="Layer actions"
+        getItems={() => getLayerMenuItems(editor)}
       />
     </>
   );
   return (
     <Panel title="Layers" actions={actions} scrolls={false}>
-      <FlatList
-        data={layerIds}
-        keyExtractor={(id) => id}
-        renderItem={({item: id}) => (
-          <LayerRow
-            layer={document.layers.get(id)}
-            isSelected={selectedLayerIds.includes(id)}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            title="No layers yet"
-            message="Draw on the page, or add a layer."
-          />
-        }
-      />
+      {query !== null && (
+        <SearchField
+          label="Layer name"
+          value={query}
+          onChange={setQuery}
+          onClose={() => setQuery(null)}
+          style={styles.controls}
+        />
+      )}
+      {query === null && layers.length > 0 && (
+        <BlendControls layers={layers} style={styles.controls} />
+      )}
+      <LayerList query={query} />
     </Panel>
   );
 }

@@ -1,3 +1,4 @@
+import {moveTool} from '../../editor';
 import AdjustmentSection from './AdjustmentSection';
 import AdjustmentsPanel from './AdjustmentsPanel';
 
@@ -5,7 +6,7 @@ export const photoStudio = {
   id: 'photo',
   label: 'Photo',
   icon: 'image-outline',
-  tools: [],
+  tools: [moveTool],
   panels: [
     {
       label: 'Adjustments',

@@ -1,4 +1,4 @@
-import {createStrokeTool} from '../../editor';
+import {createStrokeTool, moveTool} from '../../editor';
 import BrushControls from './BrushControls';
 import {createSketchStore} from './sketch-store';
 
@@ -18,5 +18,6 @@ export const sketchStudio = {
   id: 'sketch',
   label: 'Sketch',
   icon: 'draw',
-  tools: [brushTool],
+  tools: [moveTool, brushTool],
+  defaultTool: brushTool,
 };

@@ -1,0 +1,8 @@
+/** Colors that are drawn over the artwork, and so are the same in both themes. */
+export const CANVAS_COLORS = {
+  selection: '#247ba0',
+  handle: '#ffffff',
+  snapLine: '#ff1654',
+  guide: '#00b4d8',
+  paper: '#ffffff',
+};

@@ -1,0 +1,182 @@
+import {
+  IDENTITY_MATRIX,
+  getBoundsCorners,
+  getDistance,
+  getPointsBounds,
+  multiplyMatrices,
+  transformPoint,
+} from '../../geometry';
+import {
+  DRAG_THRESHOLD,
+  HANDLE_HIT_RADIUS,
+  drawPolyline,
+} from '../canvas/overlay';
+import {
+  findLayerAt,
+  findLayersInMarquee,
+  getSelectableId,
+} from '../selection/hit-test';
+import {getSelectionBox} from '../selection/selection-box';
+import {createSnapper} from '../selection/snapper';
+import {drawSelectionBox, findBoxHandle, isInsideBox} from './box-handles';
+import {createMoveOptionsStore} from './move-options-store';
+import {
+  createMoveGesture,
+  createRotateGesture,
+  createScaleGesture,
+} from './transform-gestures';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+// A drag has `update(event)`, `finish(event)` and `drawOverlay(canvas, view)`.
+
+function startTransformDrag(createGesture, setup) {
+  const {editor, box} = setup;
+  const snapper = createSnapper(editor, {excludedLayerIds: box.layerIds});
+  const {
+    action,
+    getChange,
+    getFinalChange = getChange,
+  } = createGesture({...setup, snapper});
+  let matrix = IDENTITY_MATRIX;
+  return {
+    update(event) {
+      const change = getChange(event);
+      matrix = change.matrix;
+      editor.preview(...change.recipes);
+    },
+    finish(event) {
+      const {recipes, pageId} = getFinalChange(event);
+      const {selectedLayerIds} = editor.store.getState();
+      if (editor.execute(action, ...recipes) && pageId) {
+        editor.setActivePage(pageId);
+        editor.selectLayers(selectedLayerIds);
+      }
+    },
+    drawOverlay(canvas, view) {
+      snapper.drawOverlay(canvas, view);
+      drawSelectionBox(
+        canvas,
+        view,
+        {...box, matrix: multiplyMatrices(matrix, box.matrix)},
+        {showsHandles: false},
+      );
+    },
+  };
+}
+
+function startMarqueeDrag({editor, startEvent, options}) {
+  let bounds = getPointsBounds([startEvent]);
+  return {
+    update(event) {
+      bounds = getPointsBounds([startEvent, event]);
+    },
+    finish() {
+      const keptIds = options.addsToSelection
+        ? editor.store.getState().selectedLayerIds
+        : [];
+      editor.selectLayers([
+        ...new Set([
+          ...keptIds,
+          ...findLayersInMarquee(editor, startEvent.pageId, bounds),
+        ]),
+      ]);
+    },
+    drawOverlay(canvas, {Skia, matrix}) {
+      drawPolyline(
+        Skia,
+        canvas,
+        getBoundsCorners(bounds).map((corner) =>
+          transformPoint(matrix, corner),
+        ),
+        {isClosed: true, isDashed: true},
+      );
+    },
+  };
+}
+
+/** A drag transforms the selection, moves the layer under the pointer, or else draws a marquee. */
+function startDrag(editor, startEvent, options) {
+  const setup = {editor, startEvent, options, box: getSelectionBox(editor)};
+  const handle = setup.box && findBoxHandle(setup.box, startEvent);
+  if (handle) {
+    return startTransformDrag(
+      handle.isRotation ? createRotateGesture : createScaleGesture,
+      {...setup, handle},
+    );
+  }
+  if (setup.box && isInsideBox(setup.box, startEvent)) {
+    return startTransformDrag(createMoveGesture, setup);
+  }
+  const layer = !options.addsToSelection && findLayerAt(editor, startEvent);
+  if (layer) editor.selectLayers([getSelectableId(editor, layer)]);
+  const box = layer && getSelectionBox(editor);
+  return box
+    ? startTransformDrag(createMoveGesture, {...setup, box})
+    : startMarqueeDrag(setup);
+}
+
+function handleTap(editor, event, {isDoubleTap, addsToSelection}) {
+  const {selectedLayerIds} = editor.store.getState();
+  const layer = findLayerAt(editor, event);
+  if (!layer) {
+    editor.selectLayers([]);
+  } else if (addsToSelection) {
+    const layerId = getSelectableId(editor, layer);
+    editor.selectLayers(
+      selectedLayerIds.includes(layerId)
+        ? selectedLayerIds.filter((id) => id !== layerId)
+        : [...selectedLayerIds, layerId],
+    );
+  } else if (isDoubleTap && selectedLayerIds.includes(layer.id)) {
+    editor.studios.some(({onLayerDoubleTap}) =>
+      onLayerDoubleTap?.(editor, layer, event),
+    );
+  } else {
+    editor.selectLayers([
+      getSelectableId(editor, layer, {entersSelection: isDoubleTap}),
+    ]);
+  }
+}
+
+export function createMoveTool(editor) {
+  const optionsStore = editor.getResource(createMoveOptionsStore);
+  let startEvent = null;
+  let previousTap = null;
+  let drag = null;
+
+  return {
+    onPointerDown(event) {
+      startEvent = event;
+    },
+    onPointerMove(event) {
+      if (
+        !drag &&
+        getDistance(startEvent.screenPoint, event.screenPoint) >= DRAG_THRESHOLD
+      ) {
+        drag = startDrag(editor, startEvent, optionsStore.getState());
+      }
+      drag?.update(event);
+    },
+    onPointerUp(event) {
+      const isDoubleTap =
+        previousTap &&
+        event.time - previousTap.time < DOUBLE_TAP_INTERVAL_MS &&
+        getDistance(previousTap.screenPoint, event.screenPoint) <
+          HANDLE_HIT_RADIUS;
+      previousTap = drag || isDoubleTap ? null : event;
+      if (drag) drag.finish(event);
+      else handleTap(editor, event, {...optionsStore.getState(), isDoubleTap});
+      drag = null;
+    },
+    onCancel() {
+      drag = null;
+      editor.cancelPreview();
+    },
+    drawOverlay(canvas, view) {
+      const box = !drag && getSelectionBox(editor);
+      if (box) drawSelectionBox(canvas, view, box, {showsHandles: true});
+      drag?.drawOverlay(canvas, view);
+    },
+  };
+}
