@@ -1,6 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import {basename, join} from 'node:path';
 
+import {getStoryText} from '../../lib/document';
 import {FORMATS, exportFile, importFile} from '../../lib/formats';
 import {getUserMessage} from '../../lib/runtime';
 import {DocumentRepository} from '../../lib/storage';
@@ -16,22 +17,11 @@ function getExportScale(document, maxSize) {
   return sourceFormat?.isScalable ? scale : Math.min(1, scale);
 }
 
-function getEditableText({stories}) {
-  return [...stories.values()]
-    .flatMap(({paragraphs}) =>
-      [...paragraphs.values()].sort(
-        (first, second) => first.order - second.order,
-      ),
-    )
-    .map(({text}) => text)
-    .join('\n');
-}
-
 function summarizeDocument(document) {
   return {
     pageCount: document.pages.length,
     sourceSha256: document.assets.get(document.sourceAssetId)?.sha256 ?? null,
-    text: getEditableText(document),
+    text: [...document.stories.values()].map(getStoryText).join('\n'),
     layers: [...document.layers.values()].map(({type, name}) => ({type, name})),
     report: [...new Set(document.importReport.map(({message}) => message))],
   };
@@ -40,7 +30,7 @@ function summarizeDocument(document) {
 /** Imports one file, stores it, opens it again and exports it. Resolves to the summary that it writes. */
 export async function convertFile(
   inputPath,
-  {format, outputDirectory, maxSize, exportOptions},
+  {format, outputDirectory, maxSize, exportOptions, installedFonts},
 ) {
   const outputPath = join(outputDirectory, basename(inputPath));
   const summary = {
@@ -52,7 +42,7 @@ export async function convertFile(
     report: [],
   };
   try {
-    const services = await createNodeServices();
+    const services = {...(await createNodeServices()), installedFonts};
     const repository = new DocumentRepository(services);
     const {id} = await importFile({
       services,

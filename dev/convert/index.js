@@ -3,6 +3,7 @@ import {parseArgs} from 'node:util';
 
 import {EXPORT_FORMATS} from '../../lib/formats';
 import {convertFile} from './convert-file';
+import {readFontDirectory} from './font-directory';
 
 const USAGE = `usage: npm run convert -- --format ${EXPORT_FORMATS.map(({id}) => id).join('|')} --output-directory DIR [--max-size PX] [--font-directory DIR] [--options JSON] FILE...`;
 
@@ -40,10 +41,13 @@ function parseCommandLine() {
 }
 
 async function main() {
-  const {inputPaths, ...settings} = parseCommandLine();
+  const {inputPaths, fontDirectory, ...settings} = parseCommandLine();
+  const installedFonts = fontDirectory
+    ? await readFontDirectory(fontDirectory)
+    : [];
   await mkdir(settings.outputDirectory, {recursive: true});
   for (const inputPath of inputPaths) {
-    const {error} = await convertFile(inputPath, settings);
+    const {error} = await convertFile(inputPath, {...settings, installedFonts});
     console.log(`${inputPath}: ${error ?? 'converted'}`);
     if (error) process.exitCode = 1;
   }

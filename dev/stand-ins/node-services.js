@@ -8,6 +8,10 @@ import {createNodeGraphics} from './node-graphics';
 
 const ASSET_DIRECTORY = join(__dirname, '../../assets');
 
+export async function loadBundledAsset(path) {
+  return new Uint8Array(await readFile(join(ASSET_DIRECTORY, path)));
+}
+
 /** Returns the services for tests, benchmarks and `convert`. Files are kept in memory. */
 export async function createNodeServices() {
   const graphics = await createNodeGraphics();
@@ -17,8 +21,7 @@ export async function createNodeServices() {
     keyValueStore: createKeyValueStore(),
     secureStore: createKeyValueStore(),
     network: createNetwork(),
-    loadBundledAsset: async (path) =>
-      new Uint8Array(await readFile(join(ASSET_DIRECTORY, path))),
+    loadBundledAsset,
   };
 }
 

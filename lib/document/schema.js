@@ -68,6 +68,7 @@ export function createDocument({
       isVisible: false,
       spacing: unit === 'px' ? 50 : dpi / (unit === 'mm' ? 2.54 : 2),
     },
+    baselineGrid: {isVisible: false, start: 0, spacing: dpi / 5},
     importReport: [],
     ...fields,
   };

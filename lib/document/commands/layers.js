@@ -2,6 +2,7 @@ import {assertLayerCount} from '../limits';
 import {getBaseState} from '../drafts';
 import {getOutermostLayerIds, getSubtreeIds} from '../layer-tree';
 import {getSiblingIds} from '../spreads';
+import {detachTextFrames} from './text-frames';
 
 const MIN_ORDER_GAP = 1e-6;
 
@@ -69,11 +70,15 @@ export function updateLayerParams(draft, {layerId, ...params}) {
 
 /** Deletes layers with their masks and descendants. */
 export function deleteLayers(draft, {layerIds}) {
-  getOutermostLayerIds(draft, layerIds).forEach((layerId) => {
-    const {maskSettings, parentId} = getBaseState(draft).layers.get(layerId);
-    if (maskSettings) {
-      draft.layers.get(parentId).maskId = null;
-    }
-    getSubtreeIds(draft, layerId).forEach((id) => draft.layers.delete(id));
-  });
+  const deletedIds = getOutermostLayerIds(draft, layerIds).flatMap(
+    (layerId) => {
+      const {maskSettings, parentId} = getBaseState(draft).layers.get(layerId);
+      if (maskSettings) {
+        draft.layers.get(parentId).maskId = null;
+      }
+      return getSubtreeIds(draft, layerId);
+    },
+  );
+  detachTextFrames(draft, {layerIds: deletedIds});
+  deletedIds.forEach((id) => draft.layers.delete(id));
 }

@@ -1,7 +1,9 @@
 import {createBounds} from '../../geometry';
 import {drawImageAsset} from '../images';
+import {imageFrameLayerType} from './image-frame';
 
 export const imageLayerType = {
+  kinds: {frame: imageFrameLayerType},
   getBounds(layer, {document}) {
     const {width, height} = document.assets.get(layer.params.assetId);
     return createBounds(0, 0, width, height);

@@ -1,6 +1,7 @@
 import {adjustmentLayerType} from './adjustment-layer';
 import {imageLayerType} from './image-layer';
 import {pixelLayerType} from './pixel-layer';
+import {textLayerType} from './text-layer';
 import {vectorLayerType} from './vector-layer';
 
 /**
@@ -34,6 +35,7 @@ export const LAYER_TYPES = {
   adjustment: adjustmentLayerType,
   image: imageLayerType,
   pixel: pixelLayerType,
+  text: textLayerType,
   vector: vectorLayerType,
 };
 

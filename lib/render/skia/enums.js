@@ -7,6 +7,7 @@ export {
   ColorType,
   FillType,
   FilterMode,
+  FontHinting,
   ImageFormat,
   MipmapMode,
   PaintStyle,

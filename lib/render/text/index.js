@@ -1,0 +1,3 @@
+export * from './draw-glyph-runs';
+export * from './frame-glyph-runs';
+export * from './text-layouts';
