@@ -23,14 +23,15 @@ export function createPolygonSubpath(points) {
   return {isClosed: true, nodes: points.map(({x, y}) => createNode({x, y}))};
 }
 
+/** It starts on the right, as in SVG, so that dashes are at the same positions. */
 export function createEllipseSubpath(width, height) {
   const radiusX = width / 2;
   const radiusY = height / 2;
   const nodes = [
-    [0, -1],
     [1, 0],
     [0, 1],
     [-1, 0],
+    [0, -1],
   ].map(([directionX, directionY]) => {
     const x = radiusX * (1 + directionX);
     const y = radiusY * (1 + directionY);
