@@ -1,4 +1,5 @@
 import {jpegFormat, pngFormat} from './raster';
+import {svgFormat} from './svg';
 
 /**
  * A format's code is loaded on first use. `load()` resolves to a module with `importDocument` or
@@ -14,7 +15,7 @@ import {jpegFormat, pngFormat} from './raster';
  */
 
 /** The first importer that matches a file reads it. */
-export const FORMATS = [pngFormat, jpegFormat];
+export const FORMATS = [pngFormat, jpegFormat, svgFormat];
 
 export const IMPORT_FORMATS = FORMATS.filter(({importer}) => importer);
 export const EXPORT_FORMATS = FORMATS.filter(({exporter}) => exporter);

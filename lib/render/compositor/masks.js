@@ -26,7 +26,10 @@ export function getMaskItems(document, item) {
 }
 
 /** Maps a color to coverage in alpha. The opacity of a mask is its density: at 0 it hides nothing. */
-function createCoverageMatrix({maskSettings: {mode, isInverted}, opacity}) {
+export function createCoverageMatrix({
+  maskSettings: {mode, isInverted},
+  opacity,
+}) {
   const gain = isInverted ? -opacity : opacity;
   return [
     ...new Array(15).fill(0),

@@ -1,0 +1,122 @@
+import {toBase64} from '@exodus/bytes/base64.js';
+
+import {formatHexColor} from '../../../color';
+import {
+  forEachSegment,
+  isIdentityMatrix,
+  isStraightSegment,
+  toRect,
+} from '../../../geometry';
+import {ImageFormat} from '../../../render';
+import {formatXmlElement} from '../../shared/xml';
+
+/**
+ * `content` is either child elements, or markup that is written as it is.
+ * @typedef {{name: string, attributes: object, content: SvgElement[] | string}} SvgElement
+ */
+
+const JPEG_QUALITY = 95;
+
+export function createElement(name, attributes = {}, content = []) {
+  return {name, attributes, content};
+}
+
+/** Adds `attributes` to an element, or to a group around it if the element already has one of `conflictingNames`. */
+export function addAttributes(element, attributes, conflictingNames = []) {
+  const entries = Object.entries(attributes).filter(
+    ([, value]) => value !== null,
+  );
+  const hasConflict =
+    entries.length > 0 &&
+    [...conflictingNames, ...entries.map(([name]) => name)].some(
+      (name) => element.attributes[name],
+    );
+  const addedAttributes = Object.fromEntries(entries);
+  return hasConflict
+    ? createElement('g', addedAttributes, [element])
+    : {...element, attributes: {...addedAttributes, ...element.attributes}};
+}
+
+export function serializeElement({name, attributes, content}, indent = '') {
+  const hasChildren = typeof content !== 'string' && content.length > 0;
+  const markup = hasChildren
+    ? `\n${content.map((child) => serializeElement(child, `${indent}  `)).join('')}${indent}`
+    : String(content);
+  return `${indent}${formatXmlElement(name, attributes, markup)}\n`;
+}
+
+/** Keeps 7 significant digits, which is the precision that renderers work in. */
+export function formatNumber(value) {
+  return Math.abs(value) < 1e-9 ? 0 : Number(value.toPrecision(7));
+}
+
+/** Returns null for the default value, which omits the attribute. */
+export function omitDefault(value, defaultValue) {
+  if (value === defaultValue || value === undefined) return null;
+  return typeof value === 'number' ? formatNumber(value) : value;
+}
+
+export function formatMatrix(matrix) {
+  if (!matrix || isIdentityMatrix(matrix)) return null;
+  const values = matrix.map(formatNumber);
+  return isIdentityMatrix([...values.slice(0, 4), 0, 0])
+    ? `translate(${values[4]} ${values[5]})`
+    : `matrix(${values.join(' ')})`;
+}
+
+export function formatRect(bounds) {
+  return Object.fromEntries(
+    Object.entries(toRect(bounds)).map(([name, value]) => [
+      name,
+      formatNumber(value),
+    ]),
+  );
+}
+
+export function formatPathData(subpaths) {
+  const formatPoint = ({x, y}) => `${formatNumber(x)} ${formatNumber(y)}`;
+  const commands = [];
+  subpaths.forEach((subpath) => {
+    const {nodes, isClosed} = subpath;
+    commands.push(`M${formatPoint(nodes[0])}`);
+    forEachSegment(subpath, (start, end, index) => {
+      if (!isStraightSegment(start, end))
+        commands.push(
+          `C${formatPoint(start.outHandle)} ${formatPoint(end.inHandle)} ${formatPoint(end)}`,
+        );
+      else if (index < nodes.length - 1) commands.push(`L${formatPoint(end)}`);
+    });
+    if (isClosed) commands.push('Z');
+  });
+  return commands.join('');
+}
+
+/** Returns a document color as the attributes `colorName` and `opacityName`. */
+export function formatColor(
+  context,
+  color,
+  {colorName, opacityName, opacity = 1},
+) {
+  return {
+    [colorName]: formatHexColor(context.getDisplayColor(color)),
+    [opacityName]: omitDefault(color.alpha * opacity, 1),
+  };
+}
+
+/** Embeds and disposes a Skia image. */
+export function createImageElement({image, matrix, format = 'png'}) {
+  try {
+    const bytes = image.encodeToBytes(
+      format === 'jpeg' ? ImageFormat.JPEG : ImageFormat.PNG,
+      JPEG_QUALITY,
+    );
+    return createElement('image', {
+      width: image.width(),
+      height: image.height(),
+      transform: formatMatrix(matrix),
+      'xlink:href': `data:image/${format};base64,${toBase64(bytes)}`,
+    });
+  } finally {
+    image.dispose();
+  }
+}
