@@ -70,7 +70,7 @@ export function renewFragmentIds(fragment) {
     Object.fromEntries(
       Object.entries(record).map(([key, value]) => [
         key,
-        newIds.get(value) ?? value,
+        (/id$/i.test(key) && newIds.get(value)) || value,
       ]),
     );
   return {

@@ -11,6 +11,7 @@ import {
 export const TILE_SIZE = 512;
 
 const MAX_BYTE_SIZE = 120 * 1024 ** 2;
+const RETAINED_SCALE_COUNT = 4;
 const EMPTY_TILE_BYTE_SIZE = 32 * 1024;
 
 /**
@@ -50,6 +51,7 @@ export class TileCache {
     this.tiles = new Map();
     this.byteSize = 0;
     this.frameIndex = 0;
+    this.recentScales = [];
   }
 
   beginFrame() {
@@ -63,7 +65,14 @@ export class TileCache {
   }
 
   setTile(tile) {
-    this.removeTiles(({key}) => key === tile.key);
+    // A pinch can end at any scale, so tiles of older scales are unlikely to be used again.
+    this.recentScales = [...new Set([tile.scale, ...this.recentScales])].slice(
+      0,
+      RETAINED_SCALE_COUNT,
+    );
+    this.removeTiles(
+      ({key, scale}) => key === tile.key || !this.recentScales.includes(scale),
+    );
     this.tiles.set(tile.key, {...tile, frameIndex: this.frameIndex});
     this.byteSize += getTileByteSize(tile);
     if (this.byteSize > MAX_BYTE_SIZE) {
