@@ -50,6 +50,14 @@ export class DocumentHistory {
     this.commitDocument(document, patches);
   }
 
+  /** Makes the last command part of the undo step before it, as for the letters of a typed word. */
+  mergeLastEntry() {
+    const {patches, inverse} = this.undoEntries.pop();
+    const entry = this.undoEntries.at(-1);
+    entry.patches = entry.patches.concat(patches);
+    entry.inverse = inverse.concat(entry.inverse);
+  }
+
   /** Displays `recipes` applied to the committed document, replacing any earlier preview. */
   preview(...recipes) {
     const {document, patches} = applyRecipes(this.document, recipes);

@@ -3,16 +3,20 @@ import {createId} from '../runtime';
 import {insertLayers} from './commands/layers';
 import {getOutermostLayerIds, getSubtreeIds} from './layer-tree';
 import {getContainerMatrix, getLayerMatrix} from './spreads';
+import {getDefaultFormat, getStyleFormat, listFontFormats} from './text-format';
 
 /**
  * Layers with everything that they refer to, independent of a document. A root layer has no
  * `parentId`, and its transform maps to spread coordinates.
- * @typedef {{layers: object[], resources: Object<string, Map>}} Fragment
+ * @typedef {{layers: object[], resources: Object<string, Map>, defaultFontSize: number}} Fragment
  */
 
 // A field whose name matches holds an id in that Map of the document.
 const REFERENCE_PATTERNS = {
-  assets: /assetId$/i,
+  assets: /assetId$|^fontId$/i,
+  stories: /^storyId$/,
+  paragraphStyles: /^(style|basedOn)Id$/,
+  characterStyles: /^(style|basedOn)Id$/,
   swatches: /^swatchId$/,
   brushes: /^brushId$/,
 };
@@ -25,20 +29,29 @@ function collectResources(document, value, resources) {
       const child = value[key];
       const mapName =
         typeof child === 'string' &&
-        Object.keys(resources).find((name) =>
-          REFERENCE_PATTERNS[name].test(key),
+        Object.keys(resources).find(
+          (name) =>
+            document[name].has(child) && REFERENCE_PATTERNS[name].test(key),
         );
       if (!mapName) {
         collectResources(document, child, resources);
-      } else if (
-        document[mapName].has(child) &&
-        !resources[mapName].has(child)
-      ) {
+      } else if (!resources[mapName].has(child)) {
         resources[mapName].set(child, document[mapName].get(child));
         collectResources(document, document[mapName].get(child), resources);
       }
     });
   }
+}
+
+/** Text refers to a font asset by its name. */
+function collectFontAssets(document, resources) {
+  const formats = listFontFormats(resources);
+  document.assets.forEach((asset) => {
+    const isNamedBy = ({fontFamily, postscriptName}) =>
+      asset.family === fontFamily || asset.postscriptName === postscriptName;
+    if (asset.format === 'font' && formats.some(isNamedBy))
+      resources.assets.set(asset.id, asset);
+  });
 }
 
 export function createFragment(document, layerIds) {
@@ -60,12 +73,25 @@ export function createFragment(document, layerIds) {
     Object.keys(REFERENCE_PATTERNS).map((name) => [name, new Map()]),
   );
   collectResources(document, layers, resources);
-  return {layers, resources};
+  collectFontAssets(document, resources);
+  return {
+    layers,
+    resources,
+    defaultFontSize: getDefaultFormat(document).fontSize,
+  };
 }
 
-/** Returns a copy of `fragment` in which every layer has a new id. */
+/** Returns a copy of `fragment` in which every layer and story has a new id. A story keeps only its copied frames. */
 export function renewFragmentIds(fragment) {
-  const newIds = new Map(fragment.layers.map(({id}) => [id, createId()]));
+  const stories = [...fragment.resources.stories.values()];
+  const newIds = new Map(
+    [...fragment.layers, ...stories].map(({id}) => [id, createId()]),
+  );
+  const newStories = stories.map((story) => ({
+    ...story,
+    id: newIds.get(story.id),
+    frameIds: story.frameIds.map((id) => newIds.get(id)).filter(Boolean),
+  }));
   const replaceIds = (record) =>
     Object.fromEntries(
       Object.entries(record).map(([key, value]) => [
@@ -75,6 +101,10 @@ export function renewFragmentIds(fragment) {
     );
   return {
     ...fragment,
+    resources: {
+      ...fragment.resources,
+      stories: new Map(newStories.map((story) => [story.id, story])),
+    },
     layers: fragment.layers.map((layer) => ({
       ...replaceIds(layer),
       params: replaceIds(layer.params),
@@ -84,6 +114,26 @@ export function renewFragmentIds(fragment) {
 
 export function getFragmentRootIds(fragment) {
   return fragment.layers.filter(({parentId}) => !parentId).map(({id}) => id);
+}
+
+/** The default size depends on the resolution, so text from another document needs it as an override. */
+function keepDefaultFontSize(draft, {resources, defaultFontSize: fontSize}) {
+  if (fontSize === getDefaultFormat(draft).fontSize) return;
+  const addFontSize = (paragraph) =>
+    'fontSize' in getStyleFormat(resources.paragraphStyles, paragraph.styleId)
+      ? paragraph
+      : {...paragraph, format: {fontSize, ...paragraph.format}};
+  resources.stories.forEach((story) =>
+    draft.stories.set(story.id, {
+      ...story,
+      paragraphs: new Map(
+        [...story.paragraphs].map(([id, paragraph]) => [
+          id,
+          addFontSize(paragraph),
+        ]),
+      ),
+    }),
+  );
 }
 
 /** Inserts a fragment whose ids are unused, under `matrix` in spread coordinates. */
@@ -96,6 +146,7 @@ export function insertFragment(
       if (!draft[mapName].has(id)) draft[mapName].set(id, resource);
     }),
   );
+  keepDefaultFontSize(draft, fragment);
   const rootMatrix = multiplyMatrices(
     invertMatrix(getContainerMatrix(draft, position)),
     matrix,

@@ -1,7 +1,9 @@
 export * from './changes';
 export * from './commands/arrangement';
 export * from './commands/document';
+export * from './commands/image-frames';
 export * from './commands/layers';
+export * from './commands/masters';
 export * from './commands/operations';
 export * from './commands/pages';
 export * from './commands/text';
@@ -23,4 +25,5 @@ export * from './stroke-samples';
 export * from './text-format';
 export * from './text-runs';
 export * from './text-schema';
+export * from './text-search';
 export * from './vector-schema';

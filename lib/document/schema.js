@@ -22,7 +22,7 @@ export function createPage({width, height, ...fields}) {
   };
 }
 
-/** `width`, `height` and `bleed` are in document pixels. */
+/** `width`, `height`, `bleed` and `margin` are in document pixels. */
 export function createDocument({
   name = 'Untitled',
   width,
@@ -32,6 +32,7 @@ export function createDocument({
   colorMode = 'RGB',
   pageCount = 1,
   bleed = 0,
+  margin = 0,
   ...fields
 }) {
   assertPageCount(pageCount);
@@ -53,7 +54,12 @@ export function createDocument({
     thumbnailPath: 'thumbnail.png',
     sourceAssetId: null,
     pages: createRange(0, pageCount).map(() =>
-      createPage({width, height, bleed}),
+      createPage({
+        width,
+        height,
+        bleed,
+        margins: {top: margin, right: margin, bottom: margin, left: margin},
+      }),
     ),
     masterPages: [],
     layers: new Map(),
@@ -62,6 +68,7 @@ export function createDocument({
     stories: new Map(),
     paragraphStyles: new Map(),
     characterStyles: new Map(),
+    fontSubstitutes: new Map(),
     swatches: new Map(),
     guides: new Map(),
     grid: {

@@ -1,4 +1,5 @@
 import {getBaseState} from './drafts';
+import {getRunAt, sliceRuns} from './text-runs';
 
 /**
  * `offset` counts UTF-16 code units. In a range, `start` does not follow `end`.
@@ -86,6 +87,18 @@ export function getRangeParts(story, {start, end}) {
       end:
         paragraph.id === end.paragraphId ? end.offset : paragraph.text.length,
     }));
+}
+
+/** Returns the paragraphs of `range`, with the first and last cut to it. */
+export function sliceParagraphs(story, range) {
+  return getRangeParts(story, range).map(({paragraph, start, end}) => ({
+    ...paragraph,
+    text: paragraph.text.slice(start, end),
+    runs:
+      end > start
+        ? sliceRuns(paragraph.runs, start, end)
+        : [{...getRunAt(paragraph, start), length: 0}],
+  }));
 }
 
 export function getFrameStory(document, frameId) {

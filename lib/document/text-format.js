@@ -96,3 +96,21 @@ export function resolveFormat(document, paragraph, run = null) {
     ...run?.format,
   };
 }
+
+/** Returns the formats that name a font in a document, or in the resources of a fragment. There is one per font. */
+export function listFontFormats({stories, paragraphStyles, characterStyles}) {
+  const formats = new Map();
+  function addFormat({format}) {
+    if (format.fontFamily)
+      formats.set(`${format.fontFamily}/${format.postscriptName}`, format);
+  }
+  paragraphStyles.forEach(addFormat);
+  characterStyles.forEach(addFormat);
+  stories.forEach(({paragraphs}) =>
+    paragraphs.forEach((paragraph) => {
+      addFormat(paragraph);
+      paragraph.runs.forEach(addFormat);
+    }),
+  );
+  return [...formats.values()];
+}

@@ -9,6 +9,15 @@ export const LINE_BREAK = '\u2028';
 /** A Unicode noncharacter that is shown as the number of its page. */
 export const PAGE_NUMBER_FIELD = '\ufdd0';
 
+/** Returns typed, pasted or placed text with `\n` between paragraphs, and no other control code than tab. */
+export function normalizeStoryText(text) {
+  return text
+    .replace(/\r+\n|[\r\f\u0085\u2029]/g, '\n')
+    .replace(/\v/g, LINE_BREAK)
+    .replace(/[^\t\n -~\u00a0-\ufefe\uff00-\ufffd]/g, '')
+    .normalize('NFC');
+}
+
 /** Takes plain `text`, or `spans` of `{text, styleId, format}`. Neither contains a newline. */
 export function createParagraph({
   text = '',

@@ -154,3 +154,13 @@ export function getSelectionPolygons(layout, story, {start, end}) {
       );
     });
 }
+
+/** Returns the TextRange that a FrameLayout shows, or null if it shows no line. */
+export function getLayoutRange({lines}) {
+  if (lines.length === 0) return null;
+  const last = lines[lines.length - 1];
+  return {
+    start: {paragraphId: lines[0].paragraphId, offset: lines[0].start},
+    end: {paragraphId: last.paragraphId, offset: last.end},
+  };
+}

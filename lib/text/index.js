@@ -1,3 +1,4 @@
+export * from './autoflow';
 export * from './caret';
 export * from './fonts/font-faces';
 export * from './fonts/font-files';

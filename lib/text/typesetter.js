@@ -40,9 +40,16 @@ function splitByLevel(text, start, levels) {
 /** Shapes paragraphs. Its caches hold for one set of text styles and font faces. */
 export class Typesetter {
   constructor({document, faces, fontLoader}) {
-    const {dpi, colorMode, paragraphStyles, characterStyles} = document;
+    const {dpi, colorMode, paragraphStyles, characterStyles, fontSubstitutes} =
+      document;
     Object.assign(this, {faces, fontLoader});
-    this.formatSource = {dpi, colorMode, paragraphStyles, characterStyles};
+    this.formatSource = {
+      dpi,
+      colorMode,
+      paragraphStyles,
+      characterStyles,
+      fontSubstitutes,
+    };
     this.runStyles = new Map();
     this.shapedParagraphs = new WeakMap();
     this.shapedParagraphCount = 0;
@@ -64,7 +71,11 @@ export class Typesetter {
     ]);
     if (!this.runStyles.has(key)) {
       const format = resolveFormat(this.formatSource, paragraph, run);
-      const {face, isSubstitute} = findFontFace(this.faces, format);
+      const {face, isSubstitute} = findFontFace(
+        this.faces,
+        format,
+        this.formatSource.fontSubstitutes,
+      );
       const font = yield* this.fontLoader.loadFont(face);
       this.runStyles.set(key, createRunStyle({format, font, isSubstitute}));
     }

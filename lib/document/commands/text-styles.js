@@ -1,5 +1,4 @@
 import {getBaseState} from '../drafts';
-import {discardImportedAppearance} from './text';
 
 // `collection` is 'paragraphStyles' or 'characterStyles'.
 
@@ -45,39 +44,4 @@ export function deleteTextStyle(draft, {collection, styleId}) {
     }),
   );
   draft[collection].delete(styleId);
-}
-
-/** Sets all text and styles that name `fontFamily` to `replacementFamily`. */
-export function replaceFontFamily(draft, {fontFamily, replacementFamily}) {
-  const document = getBaseState(draft);
-  const isUse = ({format}) => format.fontFamily === fontFamily;
-  const replaceFont = (owner) =>
-    isUse(owner)
-      ? {
-          ...owner,
-          format: {
-            ...owner.format,
-            fontFamily: replacementFamily,
-            postscriptName: null,
-          },
-        }
-      : owner;
-  ['paragraphStyles', 'characterStyles'].forEach((collection) =>
-    document[collection].forEach((style) =>
-      draft[collection].set(style.id, replaceFont(style)),
-    ),
-  );
-  document.stories.forEach((story) => {
-    const paragraphs = [...story.paragraphs.values()].filter(
-      (paragraph) => isUse(paragraph) || paragraph.runs.some(isUse),
-    );
-    if (paragraphs.length > 0)
-      discardImportedAppearance(draft, {storyId: story.id});
-    paragraphs.forEach((paragraph) =>
-      draft.stories.get(story.id).paragraphs.set(paragraph.id, {
-        ...replaceFont(paragraph),
-        runs: paragraph.runs.map(replaceFont),
-      }),
-    );
-  });
 }

@@ -26,7 +26,10 @@ const SNAP_DISTANCE = 7;
 const MAX_LAYER_TARGET_COUNT = 24;
 
 function getPageLines(
-  {page: {id, width, height, margins, columnCount, columnGutter}, x},
+  {
+    page: {id, masterPageId, width, height, margins, columnCount, columnGutter},
+    x,
+  },
   guides,
 ) {
   const columnPitch =
@@ -37,7 +40,10 @@ function getPageLines(
   ]);
   const getGuidePositions = (axis) =>
     guides
-      .filter((guide) => guide.pageId === id && guide.axis === axis)
+      .filter(
+        (guide) =>
+          [id, masterPageId].includes(guide.pageId) && guide.axis === axis,
+      )
       .map(({position}) => position);
   return {
     x: [

@@ -19,6 +19,7 @@ const IMMEDIATE_LAYOUT_TIMEOUT_MS = 30;
 const SHARED_FIELDS = [
   'paragraphStyles',
   'characterStyles',
+  'fontSubstitutes',
   'assets',
   'baselineGrid',
   'pages',

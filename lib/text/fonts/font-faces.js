@@ -57,9 +57,10 @@ function findSubstitute(format) {
 
 /**
  * Finds the face for `{fontFamily, postscriptName, fontWeight, isItalic}`, by PostScript name and
- * then by family. Returns `{face, isSubstitute, hasSameMetrics}`.
+ * then by family. Returns `{face, isSubstitute, hasSameMetrics}`. `fontSubstitutes` maps a missing
+ * family to the one that the user chose for it.
  */
-export function findFontFace(faces, format) {
+export function findFontFace(faces, format, fontSubstitutes) {
   const {fontFamily, postscriptName} = format;
   const family =
     GENERIC_FAMILIES.get(normalizeFontName(fontFamily)) ?? fontFamily;
@@ -67,8 +68,12 @@ export function findFontFace(faces, format) {
     (postscriptName &&
       faces.find((candidate) => candidate.postscriptName === postscriptName)) ||
     findFamilyFace(faces, family, format);
-  return face
-    ? {face, isSubstitute: false, hasSameMetrics: true}
+  if (face) return {face, isSubstitute: false, hasSameMetrics: true};
+  const chosenFamily = fontSubstitutes?.get(fontFamily);
+  const chosenFace =
+    chosenFamily && findFamilyFace(faces, chosenFamily, format);
+  return chosenFace
+    ? {face: chosenFace, isSubstitute: true, hasSameMetrics: false}
     : findSubstitute(format);
 }
 

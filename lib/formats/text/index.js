@@ -1,0 +1,4 @@
+/** Resolves to the module that reads .txt and .docx files. */
+export function loadTextFileReader() {
+  return import('./read-text-file');
+}
