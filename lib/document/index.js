@@ -9,6 +9,7 @@ export * from './commands/pages';
 export * from './commands/text';
 export * from './commands/text-frames';
 export * from './commands/text-styles';
+export * from './commands/vector';
 export * from './document-history';
 export * from './document-kind';
 export * from './drafts';

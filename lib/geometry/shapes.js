@@ -1,5 +1,10 @@
 import {createRange} from '../runtime';
-import {createBounds, getBoundsCorners, getPointsBounds} from './bounds';
+import {
+  createBounds,
+  getBoundsCorners,
+  getPointsBounds,
+  toRect,
+} from './bounds';
 import {createEllipseSubpath, createPolygonSubpath} from './path';
 import {SubpathBuilder} from './subpath-builder';
 
@@ -35,12 +40,29 @@ export function createRectangleSubpath(
   return builder.close().getSubpaths()[0];
 }
 
-/** Returns vertices at `radii` around a center, clockwise from the top, stretched to fill the size. */
-function createRadialSubpath({width, height}, radii) {
-  const points = radii.map((radius, index) => {
+/** Returns the vertices of a regular polygon or star with radius 1, clockwise from the top. */
+function getRadialVertices({kind, sideCount, pointCount, innerRatio}) {
+  const radii =
+    kind === 'star'
+      ? createRange(0, pointCount).flatMap(() => [1, innerRatio])
+      : new Array(sideCount).fill(1);
+  return radii.map((radius, index) => {
     const angle = (2 * Math.PI * index) / radii.length;
     return {x: radius * Math.sin(angle), y: -radius * Math.cos(angle)};
   });
+}
+
+/** Returns the ratio of width to height at which the sides of a shape are equal. */
+export function getRegularAspectRatio(params) {
+  if (params.kind !== 'polygon' && params.kind !== 'star') return 1;
+  const {width, height} = toRect(getPointsBounds(getRadialVertices(params)));
+  return width / height;
+}
+
+/** Returns a polygon or star that is stretched to fill its size. */
+function createRadialSubpath(params) {
+  const {width, height} = params;
+  const points = getRadialVertices(params);
   const {minX, minY, maxX, maxY} = getPointsBounds(points);
   return createPolygonSubpath(
     points.map(({x, y}) => ({
@@ -70,17 +92,12 @@ export const SHAPES = {
   polygon: {
     label: 'Polygon',
     defaults: {sideCount: 6},
-    createSubpath: (params) =>
-      createRadialSubpath(params, new Array(params.sideCount).fill(1)),
+    createSubpath: createRadialSubpath,
   },
   star: {
     label: 'Star',
     defaults: {pointCount: 5, innerRatio: 0.4},
-    createSubpath: (params) =>
-      createRadialSubpath(
-        params,
-        createRange(0, params.pointCount).flatMap(() => [1, params.innerRatio]),
-      ),
+    createSubpath: createRadialSubpath,
   },
   line: {
     label: 'Line',

@@ -1,16 +1,12 @@
 import {
   IDENTITY_MATRIX,
   getBoundsCorners,
-  getDistance,
   getPointsBounds,
   multiplyMatrices,
   transformPoint,
 } from '../../geometry';
-import {
-  DRAG_THRESHOLD,
-  HANDLE_HIT_RADIUS,
-  drawPolyline,
-} from '../canvas/overlay';
+import {drawPolyline} from '../canvas/overlay';
+import {createDragTool} from '../input/drag-tool';
 import {
   findLayerAt,
   findLayersInMarquee,
@@ -25,10 +21,6 @@ import {
   createRotateGesture,
   createScaleGesture,
 } from './transform-gestures';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
-// A drag has `update(event)`, `finish(event)` and `drawOverlay(canvas, view)`.
 
 function startTransformDrag(createGesture, setup) {
   const {editor, box} = setup;
@@ -141,42 +133,14 @@ function handleTap(editor, event, {isDoubleTap, addsToSelection}) {
 
 export function createMoveTool(editor) {
   const optionsStore = editor.getResource(createMoveOptionsStore);
-  let startEvent = null;
-  let previousTap = null;
-  let drag = null;
-
-  return {
-    onPointerDown(event) {
-      startEvent = event;
-    },
-    onPointerMove(event) {
-      if (
-        !drag &&
-        getDistance(startEvent.screenPoint, event.screenPoint) >= DRAG_THRESHOLD
-      ) {
-        drag = startDrag(editor, startEvent, optionsStore.getState());
-      }
-      drag?.update(event);
-    },
-    onPointerUp(event) {
-      const isDoubleTap =
-        previousTap &&
-        event.time - previousTap.time < DOUBLE_TAP_INTERVAL_MS &&
-        getDistance(previousTap.screenPoint, event.screenPoint) <
-          HANDLE_HIT_RADIUS;
-      previousTap = drag || isDoubleTap ? null : event;
-      if (drag) drag.finish(event);
-      else handleTap(editor, event, {...optionsStore.getState(), isDoubleTap});
-      drag = null;
-    },
-    onCancel() {
-      drag = null;
-      editor.cancelPreview();
-    },
-    drawOverlay(canvas, view) {
+  return createDragTool(editor, {
+    startDrag: (startEvent) =>
+      startDrag(editor, startEvent, optionsStore.getState()),
+    onTap: (event, {isDoubleTap}) =>
+      handleTap(editor, event, {...optionsStore.getState(), isDoubleTap}),
+    drawOverlay(canvas, view, drag) {
       const box = !drag && getSelectionBox(editor);
       if (box) drawSelectionBox(canvas, view, box, {showsHandles: true});
-      drag?.drawOverlay(canvas, view);
     },
-  };
+  });
 }

@@ -64,10 +64,12 @@ function getPageLines(
   };
 }
 
-function getSpreadLines(document, spread) {
-  const pageLines = spread.pages.map((spreadPage) =>
-    getPageLines(spreadPage, [...document.guides.values()]),
-  );
+function getSpreadLines(document, spread, alignmentPoints) {
+  const pageLines = spread.pages
+    .map((spreadPage) =>
+      getPageLines(spreadPage, [...document.guides.values()]),
+    )
+    .concat(alignmentPoints);
   const {minX, minY, maxX, maxY} = getSpreadBounds(spread);
   return {
     x: Float64Array.from([minX, maxX, ...pageLines.flatMap(({x}) => x)]).sort(),
@@ -121,14 +123,15 @@ function createFrameFinder({context}, spread, excludedLayerIds) {
  * Returns the snapping for one gesture on the active spread, in spread coordinates. Its targets are
  * page edges and centers, bleed, margins, columns, guides, the visible grid, and the frames of layers
  * other than `excludedLayerIds`. `findPoints(bounds)` can return further points for snapPoint.
+ * Each of `alignmentPoints` adds a horizontal and a vertical line.
  */
 export function createSnapper(
   editor,
-  {excludedLayerIds = [], findPoints = () => []} = {},
+  {excludedLayerIds = [], findPoints = () => [], alignmentPoints = []} = {},
 ) {
   const document = editor.getDocument();
   const spread = editor.getActiveSpread();
-  const spreadLines = getSpreadLines(document, spread);
+  const spreadLines = getSpreadLines(document, spread, alignmentPoints);
   const findFrames = createFrameFinder(
     editor,
     spread,
