@@ -14,6 +14,7 @@ export {default as ColorButton} from './panels/ColorButton';
 export {default as Panel, PanelCloseContext} from './panels/Panel';
 export * from './panels/run-with-progress';
 export {default as PropertiesPanel} from './properties/PropertiesPanel';
+export * from './properties/use-length-scale';
 export * from './selection';
 export * from './shapes';
 export {default as SpreadThumbnail} from './thumbnails/SpreadThumbnail';

@@ -8,7 +8,12 @@ import {
   isStraightSegment,
   reverseSubpath,
 } from './path';
-import {getDistance, interpolatePoint} from './point';
+import {
+  getDistance,
+  getOffset,
+  interpolatePoint,
+  translatePoint,
+} from './point';
 import {clampNumber} from './scalar';
 
 /**
@@ -21,16 +26,16 @@ const OPPOSITE_HANDLES = {inHandle: 'outHandle', outHandle: 'inHandle'};
 // Near its ends, a segment would need very long handles to follow the pointer.
 const MIN_BEND_PARAMETER = 0.15;
 
-function translatePoint({x, y}, offset, factor = 1) {
-  return {x: x + offset.x * factor, y: y + offset.y * factor};
-}
-
 function getDirection(origin, target) {
   const distance = getDistance(origin, target) || 1;
   return {
     x: (target.x - origin.x) / distance,
     y: (target.y - origin.y) / distance,
   };
+}
+
+export function countNodes(subpaths) {
+  return subpaths.reduce((sum, {nodes}) => sum + nodes.length, 0);
 }
 
 export function getNode(subpaths, {subpathIndex, nodeIndex}) {
@@ -263,22 +268,17 @@ export function breakAtNodes(subpaths, references) {
       ),
     ];
     const repeatedNodes = nodes.concat(nodes);
-    return cuts
-      .slice(1)
-      .map((end, index) => ({
-        isClosed: false,
-        nodes: repeatedNodes.slice(cuts[index], end + 1),
-      }));
+    return cuts.slice(1).map((end, index) => ({
+      isClosed: false,
+      nodes: repeatedNodes.slice(cuts[index], end + 1),
+    }));
   });
 }
 
 function mergeEnds(last, first) {
   return {
     ...first,
-    inHandle: translatePoint(last.inHandle, {
-      x: first.x - last.x,
-      y: first.y - last.y,
-    }),
+    inHandle: translatePoint(last.inHandle, getOffset(last, first)),
     type: 'sharp',
   };
 }

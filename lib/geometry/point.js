@@ -15,3 +15,12 @@ export function interpolatePoint(start, end, ratio) {
     y: start.y + (end.y - start.y) * ratio,
   };
 }
+
+/** Returns the vector from `origin` to `target`. */
+export function getOffset(origin, target) {
+  return {x: target.x - origin.x, y: target.y - origin.y};
+}
+
+export function translatePoint({x, y}, offset, factor = 1) {
+  return {x: x + offset.x * factor, y: y + offset.y * factor};
+}

@@ -1,5 +1,14 @@
-import {getDistance} from '../../geometry';
-import {DRAG_THRESHOLD, HANDLE_HIT_RADIUS} from '../canvas/overlay';
+import {
+  getBoundsCorners,
+  getDistance,
+  getPointsBounds,
+  transformPoint,
+} from '../../geometry';
+import {
+  DRAG_THRESHOLD,
+  HANDLE_HIT_RADIUS,
+  drawPolyline,
+} from '../canvas/overlay';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -53,6 +62,27 @@ export function createDragTool(editor, {startDrag, onTap, drawOverlay}) {
     drawOverlay(canvas, view) {
       drag?.drawOverlay?.(canvas, view);
       drawOverlay?.(canvas, view, drag);
+    },
+  };
+}
+
+/** Returns a Drag that draws a dashed rectangle, and calls `onSelect(bounds)` at its end. */
+export function createMarqueeDrag(startEvent, onSelect) {
+  let bounds = getPointsBounds([startEvent]);
+  return {
+    update(event) {
+      bounds = getPointsBounds([startEvent, event]);
+    },
+    finish: () => onSelect(bounds),
+    drawOverlay(canvas, {Skia, matrix}) {
+      drawPolyline(
+        Skia,
+        canvas,
+        getBoundsCorners(bounds).map((corner) =>
+          transformPoint(matrix, corner),
+        ),
+        {isClosed: true, isDashed: true},
+      );
     },
   };
 }

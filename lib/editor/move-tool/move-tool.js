@@ -1,12 +1,5 @@
-import {
-  IDENTITY_MATRIX,
-  getBoundsCorners,
-  getPointsBounds,
-  multiplyMatrices,
-  transformPoint,
-} from '../../geometry';
-import {drawPolyline} from '../canvas/overlay';
-import {createDragTool} from '../input/drag-tool';
+import {IDENTITY_MATRIX, multiplyMatrices} from '../../geometry';
+import {createDragTool, createMarqueeDrag} from '../input/drag-tool';
 import {
   findLayerAt,
   findLayersInMarquee,
@@ -58,33 +51,17 @@ function startTransformDrag(createGesture, setup) {
 }
 
 function startMarqueeDrag({editor, startEvent, options}) {
-  let bounds = getPointsBounds([startEvent]);
-  return {
-    update(event) {
-      bounds = getPointsBounds([startEvent, event]);
-    },
-    finish() {
-      const keptIds = options.addsToSelection
-        ? editor.store.getState().selectedLayerIds
-        : [];
-      editor.selectLayers([
-        ...new Set([
-          ...keptIds,
-          ...findLayersInMarquee(editor, startEvent.pageId, bounds),
-        ]),
-      ]);
-    },
-    drawOverlay(canvas, {Skia, matrix}) {
-      drawPolyline(
-        Skia,
-        canvas,
-        getBoundsCorners(bounds).map((corner) =>
-          transformPoint(matrix, corner),
-        ),
-        {isClosed: true, isDashed: true},
-      );
-    },
-  };
+  const keptIds = options.addsToSelection
+    ? editor.store.getState().selectedLayerIds
+    : [];
+  return createMarqueeDrag(startEvent, (bounds) =>
+    editor.selectLayers([
+      ...new Set([
+        ...keptIds,
+        ...findLayersInMarquee(editor, startEvent.pageId, bounds),
+      ]),
+    ]),
+  );
 }
 
 /** A drag transforms the selection, moves the layer under the pointer, or else draws a marquee. */

@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
 
-import {getSubpathsBounds, uniteBounds} from '../../geometry';
+import {countNodes, getSubpathsBounds, uniteBounds} from '../../geometry';
 import {addSubpath, buildSkiaPath, createSkiaPath} from '../skia';
 
 // A long subpath is cached in chunks, so that moving a node rebuilds only the chunk that holds it.
@@ -49,10 +49,7 @@ function forEachChunk(context, {isClosed, nodes}, visit) {
 }
 
 function isLongPath(subpaths) {
-  return (
-    subpaths.reduce((sum, {nodes}) => sum + nodes.length, 0) >=
-    MIN_CACHED_NODE_COUNT
-  );
+  return countNodes(subpaths) >= MIN_CACHED_NODE_COUNT;
 }
 
 /** Like createSkiaPath, for a path that is drawn again after small edits. The caller owns the result. */

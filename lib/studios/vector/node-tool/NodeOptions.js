@@ -1,0 +1,82 @@
+import {useStore} from 'zustand';
+
+import {
+  IconButton,
+  Label,
+  MenuButton,
+  SegmentedControl,
+} from '../../../components';
+import {
+  DrawingToggle,
+  SnappingToggle,
+  useEditor,
+  useSelectedLayers,
+} from '../../../editor';
+import {getNode} from '../../../geometry';
+import {
+  deleteSelectedNodes,
+  getNodeMenuItems,
+  getNodePath,
+  setSelectedNodeType,
+} from './node-actions';
+import {
+  createNodeSelectionStore,
+  getSelectedReferences,
+} from './node-selection';
+
+const NODE_TYPE_OPTIONS = [
+  {value: 'sharp', label: 'Sharp'},
+  {value: 'smooth', label: 'Smooth'},
+  {value: 'symmetric', label: 'Symmetric'},
+];
+
+export default function NodeOptions() {
+  const editor = useEditor();
+  const store = editor.getResource(createNodeSelectionStore);
+  const {addsToSelection} = useStore(store);
+  const path = useSelectedLayers().length > 0 && getNodePath(editor);
+  if (!path)
+    return (
+      <Label variant="caption">Tap a path or shape to edit its nodes.</Label>
+    );
+
+  const types = [
+    ...new Set(
+      getSelectedReferences(editor, path).map(
+        (reference) => getNode(path.subpaths, reference).type,
+      ),
+    ),
+  ];
+  return (
+    <>
+      <SegmentedControl
+        value={types.length === 1 ? types[0] : null}
+        options={NODE_TYPE_OPTIONS}
+        onChange={(type) =>
+          types.length > 0
+            ? setSelectedNodeType(editor, type)
+            : editor.showMessage('Tap a node first.')
+        }
+      />
+      <MenuButton
+        icon="dots-horizontal"
+        label="Node actions"
+        getItems={() => getNodeMenuItems(editor)}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete nodes"
+        disabled={types.length === 0}
+        onPress={() => deleteSelectedNodes(editor)}
+      />
+      <SnappingToggle />
+      <IconButton
+        icon="selection-multiple"
+        label="Add to selection"
+        isSelected={addsToSelection}
+        onPress={() => store.setState({addsToSelection: !addsToSelection})}
+      />
+      <DrawingToggle name="usesAngleSteps" />
+    </>
+  );
+}
