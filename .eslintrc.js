@@ -73,6 +73,7 @@ module.exports = {
   ignorePatterns: [
     '/android/',
     '/ios/',
+    '/lib/api/generated/',
     '/out/',
     '/output/',
     '/public/',

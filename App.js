@@ -5,7 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {DARK_THEME, LIGHT_THEME, MessageBar} from './lib/components';
 import Router from './lib/screens/Router';
-import {AppContext, createApp} from './lib/stores';
+import {AppContext, createAccountStore, createApp} from './lib/stores';
 
 const styles = {
   app: {flex: 1},
@@ -17,6 +17,7 @@ export default function App({services}) {
 
   useEffect(() => {
     app.repository.removeTemporaryFiles().catch(console.error);
+    app.getResource(createAccountStore).getState().refreshAccount();
   }, [app]);
 
   return (

@@ -3,10 +3,10 @@ import './lib/platform/polyfills';
 import {AppRegistry} from 'react-native';
 
 import App from './App';
-import {name as appName} from './app.json';
+import {apiUrl, name as appName} from './app.json';
 import {createPhoneServices} from './lib/platform';
 
-const services = createPhoneServices();
+const services = createPhoneServices({apiUrl});
 
 function PhoneApp() {
   return <App services={services} />;

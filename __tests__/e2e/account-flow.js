@@ -1,7 +1,11 @@
 import {expect} from './support/deckle';
 import {test} from './support/server';
 
-test('a user signs in with a code, upgrades, restores and signs out', async ({deckle, page, signIn}) => {
+test('a user signs in with a code, upgrades, restores and signs out', async ({
+  deckle,
+  page,
+  signIn,
+}) => {
   await deckle.pressButton('Account');
   await signIn('ada@example.com');
   await expect(page.getByText('Free plan')).toBeVisible();

@@ -11,9 +11,18 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 jest.mock('react-native-device-info', () => ({}));
 
-function downloadResult({statusCode = 200, signal = new AbortController().signal} = {}) {
-  RNFS.downloadFile.mockReturnValue({jobId: 7, promise: Promise.resolve({statusCode})});
-  return createApiClient({baseUrl: 'https://example.com/api/', fileTransfer}).downloadResult({
+function downloadResult({
+  statusCode = 200,
+  signal = new AbortController().signal,
+} = {}) {
+  RNFS.downloadFile.mockReturnValue({
+    jobId: 7,
+    promise: Promise.resolve({statusCode}),
+  });
+  return createApiClient({
+    baseUrl: 'https://example.com/api/',
+    fileTransfer,
+  }).downloadResult({
     token: 'secret',
     resultUrl: '/ai/jobs/1/result',
     path: 'result',
@@ -32,7 +41,9 @@ it('downloads a result into the data directory, with the token', async () => {
 });
 
 it('rejects an error status, for which the library resolves', async () => {
-  await expect(downloadResult({statusCode: 404})).rejects.toThrow('no longer available');
+  await expect(downloadResult({statusCode: 404})).rejects.toThrow(
+    'no longer available',
+  );
 });
 
 it('stops a cancelled download', async () => {

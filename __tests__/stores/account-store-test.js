@@ -8,7 +8,12 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 async function startSession(email, overrides) {
   const services = {...(await createNodeServices()), ...overrides};
   const store = await signInAs(createApp(services), email);
-  return {...services, ...store.getState(), services, getAccess: () => getAiAccess(store.getState())};
+  return {
+    ...services,
+    ...store.getState(),
+    services,
+    getAccess: () => getAiAccess(store.getState()),
+  };
 }
 
 function advanceDays(dayCount) {
@@ -30,7 +35,9 @@ describe('session', () => {
   it('keeps the token in the secure store', async () => {
     const {secureStore, fakeServer} = await startSession(TEST_LOGINS.free);
 
-    expect([secureStore.getItem('token')]).toEqual([...fakeServer.emailsByToken.keys()]);
+    expect([secureStore.getItem('token')]).toEqual([
+      ...fakeServer.emailsByToken.keys(),
+    ]);
   });
 
   it('uses the cached account after a relaunch while the server fails', async () => {
@@ -44,12 +51,16 @@ describe('session', () => {
   });
 
   it('clears the token and locks AI on a 401', async () => {
-    const {fakeServer, secureStore, refreshAccount, getAccess} = await startSession(TEST_LOGINS.premium);
+    const {fakeServer, secureStore, refreshAccount, getAccess} =
+      await startSession(TEST_LOGINS.premium);
     fakeServer.emailsByToken.clear();
 
     await refreshAccount();
 
-    expect([secureStore.getItem('token'), getAccess()]).toEqual([null, 'locked']);
+    expect([secureStore.getItem('token'), getAccess()]).toEqual([
+      null,
+      'locked',
+    ]);
   });
 
   it('revokes the token on sign-out', async () => {
@@ -61,7 +72,9 @@ describe('session', () => {
   });
 
   it('signs out while the server fails', async () => {
-    const {fakeServer, signOut, getAccess} = await startSession(TEST_LOGINS.premium);
+    const {fakeServer, signOut, getAccess} = await startSession(
+      TEST_LOGINS.premium,
+    );
     fakeServer.mode = 'fail';
 
     await signOut();
@@ -70,7 +83,9 @@ describe('session', () => {
   });
 
   it('discards an account that arrives after sign-out', async () => {
-    const {refreshAccount, signOut, getAccess} = await startSession(TEST_LOGINS.premium);
+    const {refreshAccount, signOut, getAccess} = await startSession(
+      TEST_LOGINS.premium,
+    );
 
     await Promise.all([refreshAccount(), signOut()]);
 
@@ -78,10 +93,14 @@ describe('session', () => {
   });
 
   it('rejects a reply that does not match the schema', async () => {
-    const {apiClient, fakeServer, callRoute} = await startSession(TEST_LOGINS.free);
+    const {apiClient, fakeServer, callRoute} = await startSession(
+      TEST_LOGINS.free,
+    );
     fakeServer.accountsByEmail.get(TEST_LOGINS.free).plan = 'gold';
 
-    await expect(callRoute(apiClient.getAccount)).rejects.toMatchObject({issues: [{path: ['plan']}]});
+    await expect(callRoute(apiClient.getAccount)).rejects.toMatchObject({
+      issues: [{path: ['plan']}],
+    });
   });
 });
 
@@ -91,19 +110,24 @@ describe('AI access', () => {
     {dayCount: 8, isOnline: true, expected: 'unverified'},
     {dayCount: 364, isOnline: false, expected: 'offline'},
     {dayCount: 366, isOnline: false, expected: 'locked'},
-  ])('is $expected $dayCount days into a yearly plan', async ({dayCount, isOnline, expected}) => {
-    const {network, getAccess} = await startSession(TEST_LOGINS.premium);
+  ])(
+    'is $expected $dayCount days into a yearly plan',
+    async ({dayCount, isOnline, expected}) => {
+      const {network, getAccess} = await startSession(TEST_LOGINS.premium);
 
-    network.setOnline(isOnline);
-    advanceDays(dayCount);
+      network.setOnline(isOnline);
+      advanceDays(dayCount);
 
-    expect(getAccess()).toBe(expected);
-  });
+      expect(getAccess()).toBe(expected);
+    },
+  );
 });
 
 describe('purchases', () => {
   it('stays free when the store refuses', async () => {
-    const {billing, upgradePlan, getAccess} = await startSession(TEST_LOGINS.free);
+    const {billing, upgradePlan, getAccess} = await startSession(
+      TEST_LOGINS.free,
+    );
     billing.mode = 'refuse';
 
     await expect(upgradePlan()).rejects.toThrow('The store declined');
@@ -111,12 +135,17 @@ describe('purchases', () => {
   });
 
   it('does not buy again after a receipt failed to reach the server', async () => {
-    const {billing, upgradePlan, getAccess} = await startSession(TEST_LOGINS.free);
+    const {billing, upgradePlan, getAccess} = await startSession(
+      TEST_LOGINS.free,
+    );
     const receipt = await billing.purchase();
 
     await upgradePlan();
 
-    expect([getAccess(), await billing.restore()]).toEqual(['allowed', receipt]);
+    expect([getAccess(), await billing.restore()]).toEqual([
+      'allowed',
+      receipt,
+    ]);
   });
 
   it('reports that there is nothing to restore', async () => {
@@ -126,8 +155,12 @@ describe('purchases', () => {
   });
 
   it('reports that a release build has no purchases', async () => {
-    const {upgradePlan} = await startSession(TEST_LOGINS.free, {billing: releaseBilling});
+    const {upgradePlan} = await startSession(TEST_LOGINS.free, {
+      billing: releaseBilling,
+    });
 
-    await expect(upgradePlan()).rejects.toThrow('Purchases are not available yet.');
+    await expect(upgradePlan()).rejects.toThrow(
+      'Purchases are not available yet.',
+    );
   });
 });

@@ -7,6 +7,8 @@ export async function signInAs(app, email) {
   const {apiClient, fakeServer} = app.services;
   const store = app.getResource(createAccountStore);
   await apiClient.requestCode({email});
-  await store.getState().signIn({email, code: fakeServer.codesByEmail.get(email)});
+  await store
+    .getState()
+    .signIn({email, code: fakeServer.codesByEmail.get(email)});
   return store;
 }

@@ -10,21 +10,28 @@ const OPENAPI_PATH = 'server/openapi.json';
 const SCHEMAS_PATH = 'lib/api/generated/schemas.js';
 
 function readGeneratedFiles() {
-  return [OPENAPI_PATH, SCHEMAS_PATH].map((path) => readFileSync(path, 'utf8')).join('');
+  return [OPENAPI_PATH, SCHEMAS_PATH]
+    .map((path) => readFileSync(path, 'utf8'))
+    .join('');
 }
 
 async function main() {
-  const previousContent = process.argv.includes('--check') && readGeneratedFiles();
+  const previousContent =
+    process.argv.includes('--check') && readGeneratedFiles();
   writeFileSync(
     OPENAPI_PATH,
-    execFileSync(PYTHON_PATH, ['-m', 'app.cli', 'print-openapi'], {env: createPythonEnvironment()}),
+    execFileSync(PYTHON_PATH, ['-m', 'app.cli', 'print-openapi'], {
+      env: createPythonEnvironment(),
+    }),
   );
   await generate({
     input: OPENAPI_PATH,
     output: {client: 'zod', target: SCHEMAS_PATH, fileExtension: '.js'},
   });
   if (previousContent && previousContent !== readGeneratedFiles()) {
-    console.error(`${OPENAPI_PATH} or ${SCHEMAS_PATH} was stale. Commit the regenerated files.`);
+    console.error(
+      `${OPENAPI_PATH} or ${SCHEMAS_PATH} was stale. Commit the regenerated files.`,
+    );
     process.exitCode = 1;
   }
 }

@@ -42,7 +42,9 @@ function prepareServer() {
 
 const serverProblem = prepareServer();
 console.log(`Browser preview: http://localhost:${PREVIEW_PORT}`);
-console.log(`Metro, for debug builds on a phone: http://localhost:${METRO_PORT}`);
+console.log(
+  `Metro, for debug builds on a phone: http://localhost:${METRO_PORT}`,
+);
 console.log(
   serverProblem
     ? `Starting without sign-in and AI tools. ${serverProblem}`

@@ -7,7 +7,9 @@ const PYTHON_PATH = join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 function createPythonEnvironment(variables) {
   return {
     ...process.env,
-    PYTHONPATH: [join(ROOT_DIRECTORY, 'server'), ROOT_DIRECTORY].join(delimiter),
+    PYTHONPATH: [join(ROOT_DIRECTORY, 'server'), ROOT_DIRECTORY].join(
+      delimiter,
+    ),
     ...variables,
   };
 }

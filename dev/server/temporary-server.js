@@ -24,7 +24,8 @@ function startModule(moduleName, env) {
     /** Resolves to the word after the next `prefix` in the output. */
     async readWordAfter(prefix) {
       while (!output.includes(prefix)) {
-        if (child.exitCode !== null) throw new Error(`${moduleName} exited: ${output}`);
+        if (child.exitCode !== null)
+          throw new Error(`${moduleName} exited: ${output}`);
         await sleep(OUTPUT_POLL_INTERVAL_MS);
       }
       output = output.slice(output.indexOf(prefix) + prefix.length);
@@ -40,7 +41,9 @@ function startModule(moduleName, env) {
 /** Starts the development API on a free port, and optionally a worker, with data of their own. */
 export async function startTemporaryServer({hasWorker}) {
   const name = `deckle_test_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = new URL(process.env.DECKLE_DATABASE_URL ?? 'postgresql:///');
+  const databaseUrl = new URL(
+    process.env.DECKLE_DATABASE_URL ?? 'postgresql:///',
+  );
   databaseUrl.pathname = `/${name}`;
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'deckle-media-'));
   const env = createPythonEnvironment({
@@ -52,7 +55,9 @@ export async function startTemporaryServer({hasWorker}) {
     DECKLE_SIGNING_SECRET: randomBytes(32).toString('hex'),
   });
   const runDataCommand = (command) =>
-    promisify(execFile)(PYTHON_PATH, ['-m', 'dev.server.local_data', command], {env});
+    promisify(execFile)(PYTHON_PATH, ['-m', 'dev.server.local_data', command], {
+      env,
+    });
 
   await runDataCommand('prepare');
   const api = startModule('dev.server.run_api', env);

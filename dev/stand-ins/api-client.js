@@ -5,7 +5,8 @@ import {createApiClient} from '../../lib/api';
 /** Returns the API client for the in-memory `fileSystem`. `adapter` is that of the fake server. */
 export function createStandInApiClient({fileSystem, baseUrl, adapter}) {
   const fileTransfer = {
-    createFormPart: async (path, type) => new Blob([await fileSystem.readBytes(path, 0, Infinity)], {type}),
+    createFormPart: async (path, type) =>
+      new Blob([await fileSystem.readBytes(path, 0, Infinity)], {type}),
 
     async downloadFile({url, headers, path, signal, onProgress}) {
       const {status, data} = await axios.get(url, {

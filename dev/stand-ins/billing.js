@@ -10,7 +10,10 @@ export function createFakeBilling({keyValueStore, mode = 'normal'}) {
 
   async function contactStore() {
     if (billing.mode === 'slow') await waitForDuration(SLOW_DELAY_MS);
-    if (billing.mode === 'refuse') throw new UserError('The store declined. Check your payment method and try again.');
+    if (billing.mode === 'refuse')
+      throw new UserError(
+        'The store declined. Check your payment method and try again.',
+      );
   }
 
   return Object.assign(billing, {
@@ -21,7 +24,10 @@ export function createFakeBilling({keyValueStore, mode = 'normal'}) {
     async purchase() {
       await contactStore();
       const expiry = new Date(Date.now() + SUBSCRIPTION_DURATION_MS);
-      keyValueStore.setItem(RECEIPT_KEY, `${createId()}/${expiry.toISOString()}`);
+      keyValueStore.setItem(
+        RECEIPT_KEY,
+        `${createId()}/${expiry.toISOString()}`,
+      );
       return keyValueStore.getItem(RECEIPT_KEY);
     },
     async restore() {

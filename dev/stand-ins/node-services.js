@@ -1,6 +1,9 @@
 import {readFile, stat} from 'node:fs/promises';
 import {basename, join} from 'node:path';
 
+import {createStandInApiClient} from './api-client';
+import {createFakeBilling} from './billing';
+import {createFakeServer} from './fake-server';
 import {createMemoryFileSystem} from './file-system';
 import {createKeyValueStore} from './key-value-store';
 import {createNetwork} from './network';
@@ -15,9 +18,17 @@ export async function loadBundledAsset(path) {
 /** Returns the services for tests, benchmarks and `convert`. Files are kept in memory. */
 export async function createNodeServices() {
   const graphics = await createNodeGraphics();
+  const fileSystem = createMemoryFileSystem({Skia: graphics.Skia});
+  const fakeServer = createFakeServer({graphics, jobDurationMs: 0});
   return {
     graphics,
-    fileSystem: createMemoryFileSystem({Skia: graphics.Skia}),
+    fileSystem,
+    fakeServer,
+    apiClient: createStandInApiClient({
+      fileSystem,
+      adapter: fakeServer.adapter,
+    }),
+    billing: createFakeBilling({keyValueStore: createKeyValueStore()}),
     keyValueStore: createKeyValueStore(),
     secureStore: createKeyValueStore(),
     network: createNetwork(),

@@ -31,12 +31,27 @@ const JOB_MESSAGES = {404: 'This result is no longer available. Try again.'};
  * `adapter` replaces the transport of axios.
  */
 export function createApiClient({baseUrl, fileTransfer, adapter}) {
-  const http = axios.create({baseURL: baseUrl, allowAbsoluteUrls: false, timeout: REQUEST_TIMEOUT_MS, adapter});
-  const createHeaders = (token) => (token ? {Authorization: `Bearer ${token}`} : {});
+  const http = axios.create({
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter,
+  });
+  const createHeaders = (token) =>
+    token ? {Authorization: `Bearer ${token}`} : {};
 
-  async function sendRequest(method, url, {token, schema, messages, headers, ...options}) {
+  async function sendRequest(
+    method,
+    url,
+    {token, schema, messages, headers, ...options},
+  ) {
     const {data} = await http
-      .request({method, url, headers: {...createHeaders(token), ...headers}, ...options})
+      .request({
+        method,
+        url,
+        headers: {...createHeaders(token), ...headers},
+        ...options,
+      })
       .catch((error) => {
         throwIfCancelled(options.signal);
         throw new ApiError(error.response?.status ?? NO_REPLY, messages);
@@ -67,7 +82,8 @@ export function createApiClient({baseUrl, fileTransfer, adapter}) {
 
     signOut: ({token}) => sendRequest('post', '/auth/signout', {token}),
 
-    getAccount: ({token}) => sendRequest('get', '/account', {token, schema: getAccountResponse}),
+    getAccount: ({token}) =>
+      sendRequest('get', '/account', {token, schema: getAccountResponse}),
 
     deleteAccount: ({token}) => sendRequest('delete', '/account', {token}),
 
@@ -77,7 +93,8 @@ export function createApiClient({baseUrl, fileTransfer, adapter}) {
         data: {receipt},
         schema: submitReceiptResponse,
         messages: {
-          [NO_REPLY]: 'Could not reach Deckle to confirm your purchase. Check your connection, then tap Restore.',
+          [NO_REPLY]:
+            'Could not reach Deckle to confirm your purchase. Check your connection, then tap Restore.',
           400: 'The store did not confirm this purchase. Tap Restore to try again.',
           409: 'This purchase belongs to another Deckle account. Sign in with that account’s email.',
         },
@@ -88,7 +105,10 @@ export function createApiClient({baseUrl, fileTransfer, adapter}) {
       const data = new FormData();
       data.append('tool', tool);
       data.append('strength', String(strength));
-      data.append('image', await fileTransfer.createFormPart(path, 'image/png'));
+      data.append(
+        'image',
+        await fileTransfer.createFormPart(path, 'image/png'),
+      );
       return sendRequest('post', '/ai/jobs', {
         token,
         data,
@@ -105,13 +125,23 @@ export function createApiClient({baseUrl, fileTransfer, adapter}) {
     },
 
     getJob: ({token, jobId, signal}) =>
-      sendRequest('get', `/ai/jobs/${jobId}`, {token, signal, schema: getJobResponse, messages: JOB_MESSAGES}),
+      sendRequest('get', `/ai/jobs/${jobId}`, {
+        token,
+        signal,
+        schema: getJobResponse,
+        messages: JOB_MESSAGES,
+      }),
 
-    cancelJob: ({token, jobId}) => sendRequest('delete', `/ai/jobs/${jobId}`, {token}),
+    cancelJob: ({token, jobId}) =>
+      sendRequest('delete', `/ai/jobs/${jobId}`, {token}),
 
     async downloadResult({token, resultUrl, ...options}) {
       const status = await fileTransfer
-        .downloadFile({url: http.getUri({url: resultUrl}), headers: createHeaders(token), ...options})
+        .downloadFile({
+          url: http.getUri({url: resultUrl}),
+          headers: createHeaders(token),
+          ...options,
+        })
         .catch(() => NO_REPLY);
       throwIfCancelled(options.signal);
       if (status !== 200) throw new ApiError(status, JOB_MESSAGES);

@@ -8,7 +8,8 @@ const STATUS_MESSAGES = {
   401: 'You were signed out. Sign in again.',
   403: 'AI tools need the Premium plan.',
 };
-const DEFAULT_MESSAGE = 'Deckle is having trouble right now. Try again in a few minutes.';
+const DEFAULT_MESSAGE =
+  'Deckle is having trouble right now. Try again in a few minutes.';
 
 /** A failed request. `routeMessages` words the HTTP statuses that are particular to its route. */
 export class ApiError extends UserError {

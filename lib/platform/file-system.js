@@ -6,7 +6,7 @@ import {getFreeDiskStorage} from 'react-native-device-info';
 // Binary data crosses to native code as base64, so large files are transferred in chunks.
 const CHUNK_BYTE_SIZE = 4 * 1024 ** 2;
 
-function resolvePath(path) {
+export function resolvePath(path) {
   return `${RNFS.DocumentDirectoryPath}/${path}`;
 }
 

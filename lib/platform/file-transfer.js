@@ -6,7 +6,11 @@ const PROGRESS_INTERVAL_MS = 100;
 
 /** The FileTransfer of the API client. */
 export const fileTransfer = {
-  createFormPart: async (path, type) => ({uri: getFileUri(path), name: 'upload', type}),
+  createFormPart: async (path, type) => ({
+    uri: getFileUri(path),
+    name: 'upload',
+    type,
+  }),
 
   async downloadFile({url, headers, path, signal, onProgress}) {
     const {jobId, promise} = RNFS.downloadFile({
@@ -16,7 +20,8 @@ export const fileTransfer = {
       progressInterval: PROGRESS_INTERVAL_MS,
       // On iOS, progress is reported only if there is a begin callback.
       begin: () => onProgress(0),
-      progress: ({bytesWritten, contentLength}) => onProgress(bytesWritten / contentLength),
+      progress: ({bytesWritten, contentLength}) =>
+        onProgress(bytesWritten / contentLength),
     });
     const stopDownload = () => RNFS.stopDownload(jobId);
     signal.addEventListener('abort', stopDownload);

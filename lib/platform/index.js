@@ -1,14 +1,17 @@
+import {createApiClient} from '../api';
 import PointerInputView from './PointerInputView';
+import {billing} from './billing';
 import {loadBundledAsset} from './bundled-assets';
 import {fileSharing} from './file-sharing';
 import {fileSystem} from './file-system';
+import {fileTransfer} from './file-transfer';
 import {graphics} from './graphics';
 import {createKeyValueStore, createSecureStore} from './key-value-stores';
 import {network} from './network';
 import {filePicker, photoPicker} from './pickers';
 
 /** docs/architecture.md describes each service. */
-export function createPhoneServices() {
+export function createPhoneServices({apiUrl}) {
   return {
     fileSystem,
     keyValueStore: createKeyValueStore(),
@@ -17,6 +20,8 @@ export function createPhoneServices() {
     photoPicker,
     fileSharing,
     network,
+    billing,
+    apiClient: createApiClient({baseUrl: apiUrl, fileTransfer}),
     loadBundledAsset,
     graphics,
     PointerInputView,

@@ -8,6 +8,21 @@ export function yieldToEventLoop() {
   });
 }
 
+/** Resolves after `durationMs`, or throws CancellationError as soon as `signal` is aborted. */
+export async function waitForDuration(durationMs, signal) {
+  throwIfCancelled(signal);
+  await new Promise((resolve) => {
+    const timeoutId = setTimeout(endWait, durationMs);
+    function endWait() {
+      clearTimeout(timeoutId);
+      signal?.removeEventListener('abort', endWait);
+      resolve();
+    }
+    signal?.addEventListener('abort', endWait);
+  });
+  throwIfCancelled(signal);
+}
+
 /**
  * Returns an async function to await inside a long loop. It yields to the event loop once the
  * current time slice is used up, and throws CancellationError when `signal` is aborted.

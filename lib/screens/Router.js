@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 
 import {useColors} from '../components';
 import {useApp} from '../stores';
+import {AccountScreen} from './account';
 import {EditorScreen} from './editor';
 import {ExportScreen} from './export';
 import {HomeScreen} from './home';
@@ -22,6 +23,7 @@ const SCREENS = {
   import: ImportScreen,
   editor: EditorScreen,
   export: ExportScreen,
+  account: AccountScreen,
   settings: SettingsScreen,
 };
 

@@ -9,14 +9,19 @@ const TOKEN_KEY = 'token';
 const VERIFICATION_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 export function isPremium(account) {
-  return account?.plan === 'premium' && Date.parse(account.premiumUntil) > Date.now();
+  return (
+    account?.plan === 'premium' && Date.parse(account.premiumUntil) > Date.now()
+  );
 }
 
 /** Returns 'allowed', or why a job cannot start: 'locked', 'offline' or 'unverified'. */
 export function getAiAccess({account, isOnline}) {
   if (!isPremium(account)) return 'locked';
   if (!isOnline) return 'offline';
-  return Date.now() - Date.parse(account.lastVerifiedAt) <= VERIFICATION_LIFETIME_MS ? 'allowed' : 'unverified';
+  return Date.now() - Date.parse(account.lastVerifiedAt) <=
+    VERIFICATION_LIFETIME_MS
+    ? 'allowed'
+    : 'unverified';
 }
 
 /** For a request whose failure changes nothing for the user. */
@@ -25,7 +30,9 @@ export function ignoreApiError(error) {
 }
 
 /** An app resource. `account` is the cached Account, or null for a guest. */
-export function createAccountStore({services: {apiClient, billing, keyValueStore, network, secureStore}}) {
+export function createAccountStore({
+  services: {apiClient, billing, keyValueStore, network, secureStore},
+}) {
   const getToken = () => secureStore.getItem(TOKEN_KEY);
   const store = createStore(() => ({
     account: getToken() && keyValueStore.getItem(ACCOUNT_KEY),
@@ -60,7 +67,8 @@ export function createAccountStore({services: {apiClient, billing, keyValueStore
       return await route({...request, token});
     } catch (error) {
       if (token === getToken() && error.status === 401) clearSession();
-      if (token === getToken() && error.status === 403) cacheAccount({...store.getState().account, plan: 'free'});
+      if (token === getToken() && error.status === 403)
+        cacheAccount({...store.getState().account, plan: 'free'});
       throw error;
     }
   }
@@ -97,9 +105,13 @@ export function createAccountStore({services: {apiClient, billing, keyValueStore
 
   async function restorePurchase() {
     const receipt = await billing.restore();
-    if (!receipt) throw new UserError('The store has no Deckle purchase to restore.');
+    if (!receipt)
+      throw new UserError('The store has no Deckle purchase to restore.');
     await loadAccount(apiClient.submitReceipt, {receipt});
-    if (!isPremium(store.getState().account)) throw new UserError('Your subscription has ended. Upgrade to start a new one.');
+    if (!isPremium(store.getState().account))
+      throw new UserError(
+        'Your subscription has ended. Upgrade to start a new one.',
+      );
   }
 
   /** A subscription that the store already has is restored, so that nobody pays twice. */

@@ -1,3 +1,4 @@
+export * from './account-store';
 export * from './app-context';
 export * from './hooks';
 export * from './persistent-store';

@@ -3,15 +3,27 @@ import TEST_LOGINS from '../../server/test-logins.json';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-export function createAccountRoutes({accountsByEmail, emailsByToken, codesByEmail}, sendCode) {
+export function createAccountRoutes(
+  {accountsByEmail, emailsByToken, codesByEmail},
+  sendCode,
+) {
   function findOrCreateAccount(email) {
     if (!accountsByEmail.has(email)) {
-      accountsByEmail.set(email, {userId: createId(), email, plan: 'free', premiumUntil: null});
+      accountsByEmail.set(email, {
+        userId: createId(),
+        email,
+        plan: 'free',
+        premiumUntil: null,
+      });
     }
     return accountsByEmail.get(email);
   }
-  const grantPremium = (account, premiumUntil) => Object.assign(account, {plan: 'premium', premiumUntil});
-  grantPremium(findOrCreateAccount(TEST_LOGINS.premium), new Date(Date.now() + YEAR_MS).toISOString());
+  const grantPremium = (account, premiumUntil) =>
+    Object.assign(account, {plan: 'premium', premiumUntil});
+  grantPremium(
+    findOrCreateAccount(TEST_LOGINS.premium),
+    new Date(Date.now() + YEAR_MS).toISOString(),
+  );
 
   return {
     'POST /auth/code': ({body: {email}}) => {
@@ -35,6 +47,9 @@ export function createAccountRoutes({accountsByEmail, emailsByToken, codesByEmai
       accountsByEmail.delete(account.email);
       return [204];
     },
-    'POST /account/receipt': ({account, body: {receipt}}) => [200, grantPremium(account, receipt.split('/')[1])],
+    'POST /account/receipt': ({account, body: {receipt}}) => [
+      200,
+      grantPremium(account, receipt.split('/')[1]),
+    ],
   };
 }

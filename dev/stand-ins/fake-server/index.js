@@ -12,7 +12,12 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
  * 'hang' for every request, or 'failJobs' or 'hangJobs' for the worker alone. A route receives
  * `{body, token, account, jobId}` and returns `[status, data]`.
  */
-export function createFakeServer({graphics, mode = 'normal', jobDurationMs = 1500, sendCode = () => {}}) {
+export function createFakeServer({
+  graphics,
+  mode = 'normal',
+  jobDurationMs = 1500,
+  sendCode = () => {},
+}) {
   const server = {
     mode,
     jobDurationMs,
@@ -22,7 +27,10 @@ export function createFakeServer({graphics, mode = 'normal', jobDurationMs = 150
     codesByEmail: new Map(),
     jobs: new Map(),
   };
-  const routes = {...createAccountRoutes(server, sendCode), ...createJobRoutes(server, graphics)};
+  const routes = {
+    ...createAccountRoutes(server, sendCode),
+    ...createJobRoutes(server, graphics),
+  };
 
   async function handleRequest(routeName, {url, data, headers}) {
     const token = headers.Authorization?.replace('Bearer ', '');
@@ -45,7 +53,13 @@ export function createFakeServer({graphics, mode = 'normal', jobDurationMs = 150
     }
     const [status, data] = await handleRequest(routeName, config);
     if (config.validateStatus(status)) return {status, data};
-    throw new AxiosError(`${routeName} gave status ${status}`, undefined, config, null, {status});
+    throw new AxiosError(
+      `${routeName} gave status ${status}`,
+      undefined,
+      config,
+      null,
+      {status},
+    );
   };
   return server;
 }

@@ -1,16 +1,28 @@
-import {BlendMode, createPaint, createSkiaData, decodeImage, drawRasterImage, runInScope} from '../../../lib/render';
+import {
+  BlendMode,
+  createPaint,
+  createSkiaData,
+  decodeImage,
+  drawRasterImage,
+  runInScope,
+} from '../../../lib/render';
 import {createId} from '../../../lib/runtime';
 
 /** Returns an oval mask for a cutout, and otherwise the image with 100 added to each channel. */
 function createCannedResult(graphics, tool, bytes) {
   const {Skia} = graphics;
   return runInScope((scope) => {
-    const image = scope.add(decodeImage(graphics, scope.add(createSkiaData(Skia, bytes))));
+    const image = scope.add(
+      decodeImage(graphics, scope.add(createSkiaData(Skia, bytes))),
+    );
     const size = {width: image.width(), height: image.height()};
     const result = drawRasterImage(graphics, size, (canvas) => {
       if (tool === 'cutout') {
         canvas.clear(Skia.Color('black'));
-        canvas.drawOval({x: 0, y: 0, ...size}, scope.add(createPaint(Skia, {color: 'white'})));
+        canvas.drawOval(
+          {x: 0, y: 0, ...size},
+          scope.add(createPaint(Skia, {color: 'white'})),
+        );
       } else {
         canvas.drawImage(image, 0, 0);
         canvas.drawColor(Skia.Color('rgb(100, 100, 100)'), BlendMode.Plus);
@@ -25,7 +37,8 @@ export function createJobRoutes(server, graphics) {
     const duration = Date.now() - startTime;
     if (isCancelled) return 'cancelled';
     if (duration < server.jobDurationMs / 2) return 'queued';
-    if (duration < server.jobDurationMs || server.mode === 'hangJobs') return 'processing';
+    if (duration < server.jobDurationMs || server.mode === 'hangJobs')
+      return 'processing';
     return server.mode === 'failJobs' ? 'failed' : 'done';
   }
 
@@ -58,7 +71,10 @@ export function createJobRoutes(server, graphics) {
       return [201, createReply(id)];
     },
     'GET /ai/jobs/{id}': ({jobId}) => [200, createReply(jobId)],
-    'GET /ai/jobs/{id}/result': ({jobId}) => [200, server.jobs.get(jobId).result],
+    'GET /ai/jobs/{id}/result': ({jobId}) => [
+      200,
+      server.jobs.get(jobId).result,
+    ],
     'DELETE /ai/jobs/{id}': ({jobId}) => {
       server.jobs.get(jobId).isCancelled = true;
       return [204];

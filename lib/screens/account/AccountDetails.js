@@ -1,6 +1,14 @@
 import {useState} from 'react';
 
-import {Button, ConfirmDialog, ErrorNotice, Label, Row, Section, useCancellableTask} from '../../components';
+import {
+  Button,
+  ConfirmDialog,
+  ErrorNotice,
+  Label,
+  Row,
+  Section,
+  useCancellableTask,
+} from '../../components';
 import {useAccountStore, useShowMessage} from '../../stores';
 import PlanCard from './PlanCard';
 import PremiumFeatures from './PremiumFeatures';
@@ -14,7 +22,9 @@ export default function AccountDetails({account}) {
   const {signOut, deleteAccount} = useAccountStore();
   const showMessage = useShowMessage();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const {startTask, isRunning, errorMessage} = useCancellableTask('Your account was not deleted. Please try again.');
+  const {startTask, isRunning, errorMessage} = useCancellableTask(
+    'Your account was not deleted. Please try again.',
+  );
 
   async function confirmDeletion() {
     setIsConfirmingDeletion(false);
@@ -28,11 +38,24 @@ export default function AccountDetails({account}) {
       <PremiumFeatures />
       <Section title="Signed in as">
         <Label variant="strong">{account.email}</Label>
-        <Label variant="caption">Your documents stay on this device when you sign out.</Label>
+        <Label variant="caption">
+          Your documents stay on this device when you sign out.
+        </Label>
         {errorMessage && <ErrorNotice message={errorMessage} />}
         <Row wraps style={styles.actions}>
-          <Button label="Sign out" disabled={isRunning} onPress={signOut} style={styles.button} />
-          <Button label="Delete account" variant="danger" disabled={isRunning} onPress={() => setIsConfirmingDeletion(true)} style={styles.button} />
+          <Button
+            label="Sign out"
+            disabled={isRunning}
+            onPress={signOut}
+            style={styles.button}
+          />
+          <Button
+            label="Delete account"
+            variant="danger"
+            disabled={isRunning}
+            onPress={() => setIsConfirmingDeletion(true)}
+            style={styles.button}
+          />
         </Row>
       </Section>
       {isConfirmingDeletion && (

@@ -1,4 +1,10 @@
-import {Button, ErrorNotice, Label, Row, useCancellableTask} from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  Label,
+  Row,
+  useCancellableTask,
+} from '../../components';
 import {useAccountStore, useApp, useShowMessage} from '../../stores';
 import SingleFieldForm from './SingleFieldForm';
 import {codeFormSchema} from './sign-in-schemas';
@@ -11,7 +17,9 @@ export default function CodeEntry({email, onChangeEmail}) {
   const {apiClient} = useApp().services;
   const {signIn} = useAccountStore();
   const showMessage = useShowMessage();
-  const {startTask, isRunning, errorMessage} = useCancellableTask('The code could not be sent. Please try again.');
+  const {startTask, isRunning, errorMessage} = useCancellableTask(
+    'The code could not be sent. Please try again.',
+  );
 
   async function resendCode() {
     await apiClient.requestCode({email});
@@ -36,8 +44,19 @@ export default function CodeEntry({email, onChangeEmail}) {
         onSubmit={(code) => signIn({email, code})}
       />
       <Row wraps>
-        <Button label="Send a new code" variant="flat" disabled={isRunning} onPress={() => startTask(resendCode)} style={styles.button} />
-        <Button label="Change email" variant="flat" onPress={onChangeEmail} style={styles.button} />
+        <Button
+          label="Send a new code"
+          variant="flat"
+          disabled={isRunning}
+          onPress={() => startTask(resendCode)}
+          style={styles.button}
+        />
+        <Button
+          label="Change email"
+          variant="flat"
+          onPress={onChangeEmail}
+          style={styles.button}
+        />
       </Row>
       {errorMessage && <ErrorNotice message={errorMessage} />}
     </>

@@ -22,7 +22,9 @@ export default function PremiumFeatures() {
           </View>
         </Row>
       ))}
-      <Label variant="caption">Every other tool is free, with or without an account.</Label>
+      <Label variant="caption">
+        Every other tool is free, with or without an account.
+      </Label>
     </Section>
   );
 }

@@ -19,13 +19,16 @@ export default function SignIn() {
   }
 
   if (isCodeSent) {
-    return <CodeEntry email={email} onChangeEmail={() => setIsCodeSent(false)} />;
+    return (
+      <CodeEntry email={email} onChangeEmail={() => setIsCodeSent(false)} />
+    );
   }
   return (
     <>
       <Label variant="title">Sign in or create an account</Label>
       <Label color="secondaryText">
-        You need an account only for Premium. We email you a code, so there is no password.
+        You need an account only for Premium. We email you a code, so there is
+        no password.
       </Label>
       <SingleFieldForm
         schema={emailFormSchema}

@@ -81,6 +81,11 @@ export default function HomeScreen({isActive}) {
               onPress={() => setQuery('')}
             />
             <IconButton
+              icon="account-circle-outline"
+              label="Account"
+              onPress={() => pushRoute('account')}
+            />
+            <IconButton
               icon="cog-outline"
               label="Settings"
               onPress={() => pushRoute('settings')}
