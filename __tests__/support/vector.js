@@ -1,25 +1,9 @@
-import {createColor} from '../../lib/color';
-import {
-  createPathLayer,
-  createSolidPaint,
-  createStrokeStyle,
-} from '../../lib/document';
-import {parsePathData} from '../../lib/formats/svg/import/path-data';
 import {getSignedArea} from '../../lib/geometry';
 import {getVectorSubpaths} from '../../lib/render';
 import {createTestDocument} from './documents';
 import {dragPointer, openTestEditor, selectTool} from './editor';
 
-export const BLACK_PAINT = createSolidPaint(createColor('rgb', [0, 0, 0]));
-
-/** Returns a path layer with a black stroke from SVG path data. */
-export function createStrokedLayer(pathData, {stroke, ...fields} = {}) {
-  return createPathLayer({
-    subpaths: parsePathData(pathData),
-    stroke: createStrokeStyle({paint: BLACK_PAINT, width: 2, ...stroke}),
-    ...fields,
-  });
-}
+export * from './vector-layers';
 
 /** Opens a page of 400 × 400 px in the Vector studio, with `layers` selected and snapping off. */
 export async function openVectorEditor(

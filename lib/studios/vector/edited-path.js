@@ -4,7 +4,8 @@ import {
   isLayerLocked,
   isLayerVisible,
 } from '../../document';
-import {HANDLE_HIT_RADIUS, findLayerAt} from '../../editor';
+import {HANDLE_HIT_RADIUS} from '../../editor/canvas/overlay';
+import {findLayerAt} from '../../editor/selection/hit-test';
 import {
   findNearestSegment,
   getMatrixScale,

@@ -1,5 +1,5 @@
 import {CANVAS_COLORS} from '../../components/canvas-colors';
-import {drawHandles, drawPolyline} from '../../editor';
+import {drawHandles, drawPolyline} from '../../editor/canvas/overlay';
 import {getDistance, getMatrixScale, transformPoint} from '../../geometry';
 import {
   PointMode,

@@ -108,7 +108,10 @@ export class SvgExporter {
       elements.push(
         addAttributes(element, {
           id,
-          'data-name': omitDefault(layer.name, id),
+          // Readers take `_x` in an id as the start of an escaped character.
+          'data-name': id.includes('_x')
+            ? layer.name
+            : omitDefault(layer.name, id),
           opacity: omitDefault(
             layer.opacity * (isRaster ? 1 : layer.fillOpacity),
             1,

@@ -1,5 +1,6 @@
 import {replaceNodes, setSubpaths} from '../../../document';
-import {createMarqueeDrag, createNodeSnapper} from '../../../editor';
+import {createMarqueeDrag} from '../../../editor/input/drag-tool';
+import {createNodeSnapper} from '../../../editor/shapes/node-snapper';
 import {
   bendSegment,
   containsPoint,

@@ -1,5 +1,6 @@
 import {setSubpaths} from '../../../document';
-import {HANDLE_HIT_RADIUS, createDragTool, findHandleAt} from '../../../editor';
+import {HANDLE_HIT_RADIUS, findHandleAt} from '../../../editor/canvas/overlay';
+import {createDragTool} from '../../../editor/input/drag-tool';
 import {
   findNodeReferences,
   getDistance,

@@ -5,7 +5,6 @@ import {
   toRadians,
   toRect,
   transformBounds,
-  createTranslation,
 } from '../../../../geometry';
 import {
   BLEND_MODES,
@@ -139,9 +138,15 @@ function readRadii(text, {matrix}) {
   return [Math.max(0, x), Math.max(0, y)];
 }
 
-function drawTile(canvas, renderer, {inputs: [{image, bounds}]}) {
+function drawTile(
+  canvas,
+  renderer,
+  {inputs: [{image, bounds, exactBounds = bounds}]},
+) {
   if (!bounds) return;
   const rect = toRect(bounds);
+  // The tile has whole pixels, and is scaled to the exact period so that its copies do not drift.
+  const {x, y, width, height} = toRect(exactBounds);
   const tile = renderer.retain(
     drawRasterImage(renderer.graphics, rect, (tileCanvas) =>
       tileCanvas.drawImage(image, -rect.x, -rect.y),
@@ -150,7 +155,7 @@ function drawTile(canvas, renderer, {inputs: [{image, bounds}]}) {
   renderer.fillRegion(canvas, {
     shader: renderer.retain(
       createImageShader(renderer.Skia, tile, {
-        matrix: createTranslation(rect.x, rect.y),
+        matrix: [width / rect.width, 0, 0, height / rect.height, x, y],
         filterMode: FilterMode.Nearest,
         tileMode: TileMode.Repeat,
       }),

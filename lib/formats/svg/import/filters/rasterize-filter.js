@@ -134,19 +134,18 @@ class FilterRenderer {
       name === 'feTile'
         ? null
         : inputs.reduce(
-            (union, input) => uniteBounds(union, input.bounds),
+            (union, input) =>
+              uniteBounds(union, input.exactBounds ?? input.bounds),
             null,
           );
     const subregion = this.resolveSubregion(
       primitive,
       inputBounds ?? pixelBounds,
     );
-    const bounds =
+    const exactBounds =
       subregion &&
-      intersectBounds(
-        roundBoundsOut(transformBounds(matrix, subregion)),
-        pixelBounds,
-      );
+      intersectBounds(transformBounds(matrix, subregion), pixelBounds);
+    const bounds = exactBounds && roundBoundsOut(exactBounds);
     // A primitive that does not mix colors skips the conversion, which loses precision in 8 bits.
     const isLinear = PRIMITIVE_PAINTERS[name].keepsColors
       ? (inputs[0]?.isLinear ?? false)
@@ -162,7 +161,7 @@ class FilterRenderer {
         images: inputs.map((input) => this.convertColorSpace(input, isLinear)),
       });
     });
-    return {image, isLinear, bounds};
+    return {image, isLinear, bounds, exactBounds};
   }
 
   /** Renders the element or data URL of an feImage. */
