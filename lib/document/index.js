@@ -1,3 +1,4 @@
+export * from './brushes';
 export * from './changes';
 export * from './commands/arrangement';
 export * from './commands/document';

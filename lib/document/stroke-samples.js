@@ -1,3 +1,5 @@
+import {transformPoint} from '../geometry';
+
 /** The fields of one sample, in their order in a stroke's Float32Array. */
 export const SAMPLE_FIELDS = [
   'x',
@@ -20,7 +22,8 @@ export function packStrokePoints(points) {
   return samples;
 }
 
-export function getStrokePoints({samples}) {
+/** Returns the samples of a stroke as objects, under its `transform` if it has one. */
+export function getStrokePoints({samples, transform}) {
   const points = [];
   for (let offset = 0; offset < samples.length; offset += SAMPLE_STRIDE) {
     points.push({
@@ -33,5 +36,7 @@ export function getStrokePoints({samples}) {
       t: samples[offset + 6],
     });
   }
-  return points;
+  return transform
+    ? points.map((point) => ({...point, ...transformPoint(transform, point)}))
+    : points;
 }

@@ -35,6 +35,7 @@ export class Editor {
       canRedo: false,
       studio: null,
       toolDefinition: null,
+      temporaryTool: null,
       selectedLayerIds: [],
       activePageId: document.pages[0].id,
       panel: null,
@@ -44,6 +45,7 @@ export class Editor {
     }));
     this.tool = null;
     this.frameListener = null;
+    this.pendingEdits = Promise.resolve();
     this.resources = createResourceRegistry(this);
     this.failedLayerIds = new Set();
     this.renderer = new CanvasRenderer(context, {
@@ -79,6 +81,13 @@ export class Editor {
 
   cancelPreview() {
     this.history.cancelPreview();
+  }
+
+  /** Registers an edit that is committed when `promise` settles, so that a save waits for it. */
+  trackPendingEdit(promise) {
+    this.pendingEdits = Promise.allSettled([this.pendingEdits, promise]).then(
+      () => {},
+    );
   }
 
   runGuarded(change) {
@@ -204,8 +213,20 @@ export class Editor {
     this.selectTool(studio.defaultTool ?? studio.tools[0] ?? null);
   }
 
-  selectTool(toolDefinition) {
+  /** Gives the input to a tool with a `prompt`, in place of the selected one, until it is set to null. */
+  setTemporaryTool(temporaryTool) {
     this.input.cancelTool();
+    this.store.getState().temporaryTool?.dispose();
+    this.store.setState({temporaryTool});
+    this.requestFrame();
+  }
+
+  getActiveTool() {
+    return this.store.getState().temporaryTool ?? this.tool;
+  }
+
+  selectTool(toolDefinition) {
+    this.setTemporaryTool(null);
     this.tool?.dispose?.();
     this.tool = toolDefinition?.createTool(this) ?? null;
     this.store.setState({toolDefinition});
@@ -269,7 +290,7 @@ export class Editor {
           studio.drawOverlay?.(canvas, createOverlayView(spread)),
         ),
       );
-      this.tool?.drawOverlay?.(
+      this.getActiveTool()?.drawOverlay?.(
         canvas,
         createOverlayView(this.getActiveSpread()),
       );
@@ -279,6 +300,7 @@ export class Editor {
   /** Journals the remaining edits, and frees all resources. */
   async close() {
     this.selectTool(null);
+    await this.pendingEdits;
     await this.persistence.stop();
     this.resources.dispose();
     this.renderer.dispose();

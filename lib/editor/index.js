@@ -1,4 +1,6 @@
 export {default as CanvasView} from './canvas/CanvasView';
+export {default as CanvasPrompt} from './canvas/CanvasPrompt';
+export * from './canvas/color-sampler';
 export * from './canvas/overlay';
 export * from './editor';
 export * from './editor-context';

@@ -1,5 +1,5 @@
 import {getSpreads} from '../document';
-import {renderSpreadThumbnail} from '../render';
+import {createStoredTiles, renderSpreadThumbnail} from '../render';
 import {CancellationError, createSerialQueue} from '../runtime';
 import {startAutosave} from '../storage';
 
@@ -12,7 +12,7 @@ export function startPersistence(editor, storage) {
   const thumbnailPath = `${storage.directory}/${context.document.thumbnailPath}`;
   const enqueueThumbnail = createSerialQueue();
 
-  async function writeThumbnail() {
+  async function writeDerivedImages() {
     try {
       const image = await renderSpreadThumbnail(
         context,
@@ -22,8 +22,9 @@ export function startPersistence(editor, storage) {
       await fileSystem
         .writeImage(thumbnailPath, image)
         .finally(() => image.dispose());
+      await context.getResource(createStoredTiles).storeTiles();
     } catch (error) {
-      // The document is already stored, and Home keeps the previous thumbnail.
+      // The document is already stored, and these files can be derived again.
       if (!(error instanceof CancellationError)) console.error(error);
     }
   }
@@ -35,7 +36,7 @@ export function startPersistence(editor, storage) {
     onStatusChange: (error) => store.setState({hasSaveError: error !== null}),
     onSaved(document) {
       app.repository.updateIndex(document);
-      return enqueueThumbnail(writeThumbnail);
+      return enqueueThumbnail(writeDerivedImages);
     },
   });
   const unsubscribe = app.settingsStore.subscribe((settings, previous) => {
@@ -43,12 +44,13 @@ export function startPersistence(editor, storage) {
       autosave.setIntervalSeconds(settings.autosaveSeconds);
   });
   enqueueThumbnail(async () => {
-    if (!(await fileSystem.exists(thumbnailPath))) await writeThumbnail();
+    if (!(await fileSystem.exists(thumbnailPath))) await writeDerivedImages();
   });
 
   return {
     /** Resolves to whether every edit is stored, once the thumbnail is current too. */
     async saveNow() {
+      await editor.pendingEdits;
       const isSaved = await autosave.saveNow();
       return enqueueThumbnail(() => isSaved);
     },

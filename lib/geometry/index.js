@@ -10,3 +10,6 @@ export * from './shapes';
 export * from './snapping';
 export * from './subpath-builder';
 export * from './units';
+export * from './polygon';
+export * from './shape-recognition';
+export * from './tone-curve';

@@ -6,3 +6,4 @@ export * from './resource-registry';
 export * from './serial-queue';
 export * from './text-search';
 export * from './time-slices';
+export * from './hash';

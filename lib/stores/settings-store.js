@@ -1,4 +1,5 @@
 import {DEFAULT_PRESS_PROFILE, parseColor} from '../color';
+import {LINEAR_CURVE_POINTS} from '../geometry';
 import {createPersistentStore} from './persistent-store';
 
 export const AUTOSAVE_SECONDS_RANGE = {min: 30, max: 300};
@@ -7,6 +8,7 @@ const DEFAULT_SETTINGS = {
   fingerDraws: true,
   hasSeenStylus: false,
   usesStylusPressure: true,
+  pressureCurve: LINEAR_CURVE_POINTS,
   isSnappingEnabled: true,
   defaultUnit: 'mm',
   defaultColorMode: 'RGB',

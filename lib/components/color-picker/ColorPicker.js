@@ -6,6 +6,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {convertColor, formatHexColor, resolveColor} from '../../color';
 import {useApp, useSettings} from '../../stores';
 import Button from '../Button';
+import IconButton from '../IconButton';
 import Row from '../Row';
 import Section from '../Section';
 import SegmentedControl from '../SegmentedControl';
@@ -41,12 +42,18 @@ const styles = {
   actions: {justifyContent: 'flex-end', gap: 16, padding: 16},
 };
 
-/** A modal color picker that is open while it is mounted. `color` can be a swatch reference. */
+/**
+ * A modal color picker that is open while it is mounted. `color` can be a swatch reference.
+ * `onAddSwatch(color)` returns a reference to a new swatch. `onSample()` resolves to a color from
+ * the canvas or to null, and the picker is hidden meanwhile.
+ */
 export default function ColorPicker({
   color: initialColor,
   swatches,
   colorTransforms,
   hasAlpha,
+  onAddSwatch,
+  onSample,
   onConfirm,
   onCancel,
 }) {
@@ -54,6 +61,7 @@ export default function ColorPicker({
   const isTablet = useIsTablet();
   const {settingsStore} = useApp();
   const recentColors = useSettings((settings) => settings.recentColors);
+  const [isSampling, setIsSampling] = useState(false);
   useBackHandler(onCancel);
 
   const convertTo = (space, color) =>
@@ -86,6 +94,13 @@ export default function ColorPicker({
   const changeOpacity = (percent) =>
     setState({...state, color: {...color, alpha: percent / 100}});
 
+  async function sampleColor() {
+    setIsSampling(true);
+    const sampledColor = await onSample();
+    setIsSampling(false);
+    if (sampledColor) selectColor(sampledColor);
+  }
+
   function confirmColor() {
     const recentColor = {...resolveColor(color, swatches), alpha: 1};
     const otherColors = recentColors.filter(
@@ -103,6 +118,14 @@ export default function ColorPicker({
     hex: getHex(recent),
     color: recent,
   }));
+  const swatchChips = [...swatches.values()].map((swatch) => ({
+    key: swatch.id,
+    label: swatch.name,
+    hex: getHex(swatch.color),
+    color: {swatchId: swatch.id, tint: 1, alpha: 1},
+    isSelected: swatch.id === color.swatchId,
+  }));
+  if (isSampling) return null;
   return (
     <Portal>
       <SafeAreaView
@@ -140,6 +163,11 @@ export default function ColorPicker({
             </View>
             <Row style={[styles.hexRow, {borderColor: colors.divider}]}>
               <HexInput hex={getHex(color)} onChange={selectColor} />
+              <IconButton
+                icon="eyedropper"
+                label="Pick from canvas"
+                onPress={sampleColor}
+              />
             </Row>
             <SegmentedControl
               value={modelName}
@@ -166,6 +194,17 @@ export default function ColorPicker({
             )}
             <Section title="Recent">
               <ColorChips chips={recentChips} onSelect={selectColor} />
+            </Section>
+            <Section title="Document swatches">
+              <ColorChips chips={swatchChips} onSelect={selectColor}>
+                <Button
+                  label="Add swatch"
+                  icon="plus"
+                  variant="flat"
+                  disabled={Boolean(color.swatchId)}
+                  onPress={() => selectColor(onAddSwatch(color))}
+                />
+              </ColorChips>
             </Section>
           </ScrollView>
           <Row style={styles.actions}>

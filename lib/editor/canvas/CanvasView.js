@@ -1,7 +1,8 @@
 import {PixelRatio, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../components';
-import {useEditor} from '../editor-context';
+import {useEditor, useEditorState} from '../editor-context';
+import CanvasPrompt from './CanvasPrompt';
 import FrameView from './FrameView';
 
 const styles = {
@@ -13,6 +14,7 @@ export default function CanvasView({children}) {
   const editor = useEditor();
   const colors = useColors();
   const {PointerInputView} = editor.services;
+  const prompt = useEditorState(({temporaryTool}) => temporaryTool?.prompt);
 
   function handleLayout({nativeEvent: {layout}}) {
     editor.viewport.setSize({
@@ -33,6 +35,12 @@ export default function CanvasView({children}) {
         style={StyleSheet.absoluteFill}
       />
       {children}
+      {prompt && (
+        <CanvasPrompt
+          text={prompt}
+          onCancel={() => editor.setTemporaryTool(null)}
+        />
+      )}
     </View>
   );
 }

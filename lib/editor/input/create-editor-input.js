@@ -1,5 +1,11 @@
 import {getPageAtPoint} from '../../document';
-import {getMatrixScale, invertMatrix, transformPoint} from '../../geometry';
+import {
+  createToneCurve,
+  getMatrixScale,
+  invertMatrix,
+  toDegrees,
+  transformPoint,
+} from '../../geometry';
 import {PointerInput} from './pointer-input';
 
 /**
@@ -18,13 +24,19 @@ export function createEditorInput(editor) {
     const screenMatrix = editor.viewport.getSpreadMatrix(spread);
     const inverseMatrix = invertMatrix(screenMatrix);
     const zoom = getMatrixScale(screenMatrix);
-    const {usesStylusPressure} = settingsStore.getState();
+    const {usesStylusPressure, pressureCurve} = settingsStore.getState();
+    const mapPressure = createToneCurve(pressureCurve);
+    const rotationDeg = toDegrees(Math.atan2(screenMatrix[1], screenMatrix[0]));
     return samples.map((sample) => {
       const point = transformPoint(inverseMatrix, sample);
       return {
         ...sample,
         ...point,
-        pressure: usesStylusPressure ? sample.pressure : 1,
+        pressure:
+          usesStylusPressure && sample.pointerType === 'pen'
+            ? mapPressure(sample.pressure)
+            : 1,
+        azimuthDeg: (sample.azimuthDeg - rotationDeg + 360) % 360,
         spread,
         pageId: getPageAtPoint(spread, point).page.id,
         screenPoint: {x: sample.x, y: sample.y},
@@ -37,11 +49,11 @@ export function createEditorInput(editor) {
     spread = editor.viewport.findSpreadAt(sample);
     const [event] = createToolEvents([sample]);
     editor.setActivePage(event.pageId);
-    editor.tool?.onPointerDown?.(event);
+    editor.getActiveTool()?.onPointerDown?.(event);
   }
 
   function handleToolUp(sample) {
-    editor.tool?.onPointerUp?.(createToolEvents([sample])[0]);
+    editor.getActiveTool()?.onPointerUp?.(createToolEvents([sample])[0]);
   }
 
   function handleTap(fingerCount, sample) {
@@ -62,7 +74,8 @@ export function createEditorInput(editor) {
 
   return new PointerInput({
     canFingerDraw: () =>
-      editor.tool !== null && settingsStore.getState().fingerDraws,
+      editor.store.getState().temporaryTool !== null ||
+      (editor.tool !== null && settingsStore.getState().fingerDraws),
     onPenDown() {
       if (!settingsStore.getState().hasSeenStylus) {
         settingsStore.setState({hasSeenStylus: true, fingerDraws: false});
@@ -71,10 +84,12 @@ export function createEditorInput(editor) {
     onToolDown: handleToolDown,
     onToolMove(samples) {
       const events = createToolEvents(samples);
-      editor.tool?.onPointerMove?.(events[events.length - 1], events);
+      editor
+        .getActiveTool()
+        ?.onPointerMove?.(events[events.length - 1], events);
     },
     onToolUp: handleToolUp,
-    onToolCancel: () => editor.tool?.onCancel?.(),
+    onToolCancel: () => editor.getActiveTool()?.onCancel?.(),
     onNavigate: (matrix) => editor.viewport.applyGesture(matrix),
     onNavigationEnd: (result) => editor.viewport.endGesture(result),
     onTap: handleTap,

@@ -2,6 +2,7 @@ import MoveOptions from './MoveOptions';
 import {createMoveTool} from './move-tool';
 
 export * from './box-handles';
+export * from './transform-gestures';
 
 export const moveTool = {
   id: 'move',

@@ -1,2 +1,4 @@
 export * from './paint-target';
+export * from './sampling-tool';
+export * from './stroke-session';
 export * from './stroke-tool';

@@ -1,4 +1,6 @@
 import {
+  addBrush,
+  appendOperation,
   createPixelLayer,
   getContainerMatrix,
   getLayerMatrix,
@@ -9,37 +11,79 @@ import {
 import {invertMatrix} from '../../geometry';
 
 /**
- * Returns where a paint operation goes: the selected pixel layer or painted mask, or else a new
- * layer. `recipes` create that layer, and `matrix` maps the spread to it. Returns null, with a
- * message, if the selected layer cannot be painted.
+ * Where a paint operation goes. `recipes` prepare it, `matrix` maps the spread to its layer, and
+ * `operationFields` belong in each operation.
+ * @typedef {{layerId: string, matrix: Matrix, recipes: Function[], operationFields: object}} PaintTarget
  */
-export function resolvePaintTarget(editor) {
-  const document = editor.getDocument();
-  const [selectedLayer] = editor.getSelectedLayers();
-  if (selectedLayer?.type !== 'pixel') {
-    const layer = createPixelLayer();
-    const position = editor.getInsertionPosition();
-    return {
-      layerId: layer.id,
-      matrix: invertMatrix(getContainerMatrix(document, position)),
-      recipes: [(draft) => insertLayers(draft, {layers: [layer], position})],
-    };
-  }
-  if (isLayerLocked(document, selectedLayer.id)) {
-    editor.showMessage(
-      'This layer is locked. Unlock it or choose another layer.',
-    );
-    return null;
-  }
-  if (!isLayerVisible(document, selectedLayer.id)) {
-    editor.showMessage(
-      'This layer is hidden. Show it or choose another layer.',
-    );
-    return null;
-  }
+
+function createNewLayerTarget(editor) {
+  const layer = createPixelLayer();
+  const position = editor.getInsertionPosition();
   return {
-    layerId: selectedLayer.id,
-    matrix: invertMatrix(getLayerMatrix(document, selectedLayer.id)),
-    recipes: [],
+    layerId: layer.id,
+    matrix: invertMatrix(getContainerMatrix(editor.getDocument(), position)),
+    recipes: [(draft) => insertLayers(draft, {layers: [layer], position})],
+    operationFields: {},
   };
+}
+
+function findPaintProblem(document, layer, operationType) {
+  if (layer?.type !== 'pixel') {
+    return ['erase', 'smudge'].includes(operationType)
+      ? `Choose a paint layer to ${operationType}. To hide part of another layer, add a mask.`
+      : null;
+  }
+  if (isLayerLocked(document, layer.id))
+    return 'This layer is locked. Unlock it or choose another layer.';
+  if (!isLayerVisible(document, layer.id))
+    return 'This layer is hidden. Show it or choose another layer.';
+  return layer.params.isAlphaLocked && operationType === 'erase'
+    ? 'Turn off alpha lock to erase on this layer.'
+    : null;
+}
+
+/**
+ * Returns the PaintTarget of the selected pixel layer or painted mask, or else of a new layer.
+ * Returns null, with a message, if an operation of `operationType` is not possible there.
+ */
+export function resolvePaintTarget(editor, operationType) {
+  const document = editor.getDocument();
+  const [layer] = editor.getSelectedLayers();
+  const problem = findPaintProblem(document, layer, operationType);
+  if (problem) {
+    editor.showMessage(problem);
+    return null;
+  }
+  if (layer?.type !== 'pixel') return createNewLayerTarget(editor);
+  return {
+    layerId: layer.id,
+    matrix: invertMatrix(getLayerMatrix(document, layer.id)),
+    recipes: [],
+    operationFields: layer.params.isAlphaLocked
+      ? {compositeMode: 'sourceAtop'}
+      : {},
+  };
+}
+
+/** Like resolvePaintTarget. A new layer exists as a preview, until a commit or cancelPreview. */
+export function preparePaintTarget(editor, operationType) {
+  const target = resolvePaintTarget(editor, operationType);
+  return target && editor.preview(...target.recipes) ? target : null;
+}
+
+/** Appends `operations` to a PaintTarget in one undo step, with the `brush` or `asset` that they use. */
+export function commitOperations(
+  editor,
+  action,
+  {target, operations, brush, asset},
+) {
+  const {layerId} = target;
+  const isCommitted = editor.execute(action, ...target.recipes, (draft) => {
+    if (brush) addBrush(draft, {brush});
+    if (asset) draft.assets.set(asset.id, asset);
+    operations.forEach((operation) =>
+      appendOperation(draft, {layerId, operation}),
+    );
+  });
+  if (isCommitted) editor.selectLayers([layerId]);
 }

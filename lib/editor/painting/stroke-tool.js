@@ -1,67 +1,89 @@
-import {appendOperation, packStrokePoints} from '../../document';
-import {getMatrixScale, transformPoint} from '../../geometry';
-import {drawBrushSegments} from '../../render';
-import {createId} from '../../runtime';
-import {resolvePaintTarget} from './paint-target';
+import {getDistance, recognizeShape} from '../../geometry';
+import {preparePaintTarget} from './paint-target';
+import {StrokeSession} from './stroke-session';
 
-/** Returns a tool that paints strokes with the `{brushId, size, color}` from `getStyle()`. */
-export function createStrokeTool(editor, getStyle) {
+export const SHAPE_HOLD_MS = 600;
+
+// In points on the screen.
+const HOLD_RADIUS = 5;
+const MIN_SHAPE_LENGTH = 30;
+
+/** Gives each position of a shape the pressure and angles of the stroke's sample of median pressure. */
+function applyTypicalSample(positions, points) {
+  const typicalPoint = [...points].sort(
+    (first, second) => first.pressure - second.pressure,
+  )[points.length >> 1];
+  return positions.map(({x, y}) => ({...typicalPoint, x, y}));
+}
+
+/**
+ * Returns a tool that paints with the StrokeStyle from `getStyle(event)`. Holding still at the end
+ * of a stroke makes it a line or an ellipse, and the end of a line then follows the pointer.
+ */
+export function createStrokeTool(editor, {action, getStyle}) {
   let stroke = null;
 
-  function addPoint({x, y, pressure, tiltDeg, azimuthDeg, rollDeg, time}) {
-    stroke.points.push({
-      ...transformPoint(stroke.target.matrix, {x, y}),
-      pressure,
-      tiltDeg,
-      azimuthDeg,
-      rollDeg,
-      t: time - stroke.startTime,
-    });
+  function convertToShape() {
+    const {session} = stroke;
+    const shape =
+      stroke.length >= MIN_SHAPE_LENGTH && recognizeShape(session.points);
+    if (!shape) return;
+    stroke.shapeKind = shape.kind;
+    session.replacePoints(applyTypicalSample(shape.points, session.points));
+    editor.requestFrame();
+  }
+
+  function restartHoldIfMoved({screenPoint}) {
+    const distance = getDistance(stroke.holdPoint, screenPoint);
+    if (distance < HOLD_RADIUS) return;
+    clearTimeout(stroke.holdTimeoutId);
+    stroke.length += distance;
+    stroke.holdPoint = screenPoint;
+    stroke.holdTimeoutId = setTimeout(convertToShape, SHAPE_HOLD_MS);
+  }
+
+  function addEvents(events) {
+    const {session, shapeKind} = stroke;
+    const lastEvent = events[events.length - 1];
+    if (shapeKind === 'line') {
+      const [start] = session.points;
+      session.replacePoints(
+        applyTypicalSample([start, session.getLayerPoint(lastEvent)], [start]),
+      );
+    } else if (!shapeKind) {
+      session.addEvents(events);
+      restartHoldIfMoved(lastEvent);
+    }
+  }
+
+  function takeSession() {
+    const {session, holdTimeoutId} = stroke;
+    clearTimeout(holdTimeoutId);
+    stroke = null;
+    return session;
   }
 
   return {
     onPointerDown(event) {
-      const target = resolvePaintTarget(editor);
-      if (!target || !editor.preview(...target.recipes)) return;
-      const style = {
-        ...getStyle(),
-        size: getStyle().size * getMatrixScale(target.matrix),
+      const style = getStyle(event);
+      const target = preparePaintTarget(editor, style.type);
+      stroke = target && {
+        session: new StrokeSession(editor, {target, style, event}),
+        shapeKind: null,
+        length: 0,
+        holdPoint: event.screenPoint,
       };
-      const points = [];
-      stroke = {target, style, points, startTime: event.time};
-      addPoint(event);
-      editor.renderer.beginLiveDrawing({
-        layerId: target.layerId,
-        draw: (canvas) =>
-          drawBrushSegments(canvas, style, points, editor.context),
-        dispose() {},
-      });
     },
     onPointerMove(event, events) {
-      if (stroke) events.forEach(addPoint);
+      if (stroke) addEvents(events);
     },
     onPointerUp(event) {
       if (!stroke) return;
-      addPoint(event);
-      const {target, style, points} = stroke;
-      const operation = {
-        id: createId(),
-        type: 'brush',
-        ...style,
-        samples: packStrokePoints(points),
-      };
-      stroke = null;
-      editor.renderer.endLiveDrawing({isCommitted: true});
-      editor.execute('Brush stroke', ...target.recipes, (draft) =>
-        appendOperation(draft, {layerId: target.layerId, operation}),
-      );
-      editor.selectLayers([target.layerId]);
+      addEvents([event]);
+      takeSession().commitStroke(action);
     },
     onCancel() {
-      if (!stroke) return;
-      stroke = null;
-      editor.renderer.endLiveDrawing({isCommitted: false});
-      editor.cancelPreview();
+      if (stroke) takeSession().cancelStroke();
     },
   };
 }

@@ -3,6 +3,8 @@ import tinycolor from 'tinycolor2';
 
 import {formatHexColor} from '../../color';
 import {ColorPicker, FLOATING_SHADOW, Label, Touchable} from '../../components';
+import {createId} from '../../runtime';
+import {pickCanvasColor} from '../canvas/color-sampler';
 import {useEditor, useEditorState} from '../editor-context';
 
 const styles = {
@@ -30,7 +32,8 @@ export default function ColorButton({
   onChange,
   style,
 }) {
-  const {context} = useEditor();
+  const editor = useEditor();
+  const {context} = editor;
   const swatches = useEditorState(({document}) => document.swatches);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hex = formatHexColor(context.getDisplayColor(color));
@@ -38,6 +41,24 @@ export default function ColorButton({
   function confirmColor(nextColor) {
     setIsPickerOpen(false);
     onChange(nextColor);
+  }
+
+  function addSwatch(swatchColor) {
+    const name = describeColor(
+      swatchColor,
+      swatches,
+      formatHexColor(context.getDisplayColor(swatchColor)),
+    );
+    const swatch = {
+      id: createId(),
+      name,
+      color: {...swatchColor, alpha: 1},
+      isSpot: false,
+    };
+    editor.execute('Add swatch', (draft) =>
+      draft.swatches.set(swatch.id, swatch),
+    );
+    return {swatchId: swatch.id, tint: 1, alpha: 1};
   }
 
   return (
@@ -64,6 +85,8 @@ export default function ColorButton({
           swatches={swatches}
           colorTransforms={context.colorTransforms}
           hasAlpha={hasAlpha}
+          onAddSwatch={addSwatch}
+          onSample={async () => (await pickCanvasColor(editor))?.color}
           onConfirm={confirmColor}
           onCancel={() => setIsPickerOpen(false)}
         />

@@ -1,5 +1,2 @@
-import {brushOperationType} from './round-brush';
-
-export {drawBrushSegments} from './round-brush';
-
-export const BRUSH_OPERATION_TYPES = {brush: brushOperationType};
+export * from './brush-sample';
+export * from './strokes';

@@ -17,6 +17,7 @@ import {
 } from '../../geometry';
 import {runTaskSync} from '../../runtime';
 import {beginLayer, clipToBounds, recordPicture, toSkiaMatrix} from '../skia';
+import {drawTransformed} from '../views';
 import {LiveComposite} from './live-composite';
 import {drawPaper} from './paper';
 import {TileCache, getStaleBounds} from './tile-cache';
@@ -77,7 +78,7 @@ export class CanvasRenderer {
   }
 
   /**
-   * Shows a paint operation in progress: `{layerId, draw(canvas, view), dispose()}`. It is drawn
+   * Shows a paint operation in progress: `{layerId, draw(canvas, view), dispose()}`. Its task draws
    * inside its layer, in layer coordinates. The renderer disposes it after endLiveDrawing.
    */
   beginLiveDrawing(liveDrawing) {
@@ -88,11 +89,13 @@ export class CanvasRenderer {
   }
 
   /** Call this before the command that commits the operation. */
-  endLiveDrawing({isCommitted}) {
-    if (isCommitted) this.pendingDrawings.push(this.liveDrawing);
-    else this.liveDrawing.dispose();
-    this.liveDrawing = null;
-    this.context.scene.setUnboundedLayer(null);
+  endLiveDrawing(liveDrawing, {isCommitted}) {
+    if (isCommitted) this.pendingDrawings.push(liveDrawing);
+    else liveDrawing.dispose();
+    if (liveDrawing === this.liveDrawing) {
+      this.liveDrawing = null;
+      this.context.scene.setUnboundedLayer(null);
+    }
     this.requestUpdate();
   }
 
@@ -272,6 +275,12 @@ export class CanvasRenderer {
     return null;
   }
 
+  runLiveTask(task) {
+    runTaskSync(task, (promise) =>
+      promise.then(this.onFrameNeeded, console.error),
+    );
+  }
+
   /** Until the live composite is ready, a drawing is shown above all layers. */
   drawDrawingsOnTop(canvas, {spread, scale, bounds}) {
     const {context} = this;
@@ -287,13 +296,14 @@ export class CanvasRenderer {
           getLayerMatrix(context.document, drawing.layerId),
         );
         const saveCount = beginLayer(context.Skia, canvas, null);
-        canvas.concat(toSkiaMatrix(matrix));
-        drawing.draw(canvas, {
-          context,
-          bounds: transformBounds(invertMatrix(matrix), bounds),
-          scale: getMatrixScale(matrix),
-          isLive: true,
-        });
+        this.runLiveTask(
+          drawTransformed(
+            canvas,
+            {context, bounds, scale: 1, isLive: true},
+            matrix,
+            (view) => drawing.draw(canvas, view),
+          ),
+        );
         canvas.restoreToCount(saveCount);
       });
   }
@@ -311,9 +321,7 @@ export class CanvasRenderer {
         isLive: true,
         liveDrawing,
       });
-      runTaskSync(task, (promise) =>
-        promise.then(this.onFrameNeeded, console.error),
-      );
+      this.runLiveTask(task);
       return true;
     }
     drawTiles(this.context.Skia, canvas, this.tileCache, listTiles(spreadView));

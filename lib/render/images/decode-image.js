@@ -29,15 +29,17 @@ export function decodeImage({Skia}, data) {
   });
 }
 
-/** Decodes an image asset at full size. The caller owns the image. */
-export async function decodeImageAsset(
-  {graphics, fileSystem, assetStore},
-  asset,
-) {
-  const data = await fileSystem.readData(assetStore.getAssetPath(asset));
+/** Decodes the image at `path` of the file system. The caller owns the image. */
+export async function decodeImageFile({graphics, fileSystem}, path) {
+  const data = await fileSystem.readData(path);
   try {
     return decodeImage(graphics, data);
   } finally {
     data.dispose();
   }
+}
+
+/** Decodes an image asset at full size. The caller owns the image. */
+export function decodeImageAsset(context, asset) {
+  return decodeImageFile(context, context.assetStore.getAssetPath(asset));
 }

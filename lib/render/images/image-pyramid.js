@@ -8,7 +8,7 @@ import {
 } from '../../geometry';
 import {createSerialQueue, createTimeSlicer} from '../../runtime';
 import {resampleImage} from '../skia';
-import {decodeImage, decodeImageAsset} from './decode-image';
+import {decodeImageAsset, decodeImageFile} from './decode-image';
 
 export const IMAGE_TILE_SIZE = 512;
 /** Each tile repeats this many pixels of its neighbors, so that filtering leaves no seam. */
@@ -163,9 +163,7 @@ export function createImageTileLoader(context) {
       await decodeLevel(asset, level);
     }
     if (!imageCache.has(key)) {
-      const data = await fileSystem.readData(path);
-      cacheTile(key, decodeImage(graphics, data));
-      data.dispose();
+      cacheTile(key, await decodeImageFile(context, path));
     }
   }
 

@@ -44,6 +44,6 @@ export const pixelLayerType = {
     } else {
       yield* replayOperations(canvas, layer, view);
     }
-    liveDrawing?.draw(canvas, view);
+    if (liveDrawing) yield* liveDrawing.draw(canvas, view);
   },
 };

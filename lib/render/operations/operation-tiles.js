@@ -21,6 +21,7 @@ import {
   getOperationIndex,
   replayOperations,
 } from './replay';
+import {createStoredTiles} from './stored-tiles';
 
 // With a gutter of 1 px on each side, a tile fills a 512 px surface.
 const TILE_SIZE = 510;
@@ -81,19 +82,27 @@ function* drawTileContent(
   });
 }
 
+function getCompleteTile(context, key) {
+  const tile = context.imageCache.get(key);
+  return tile?.isComplete ? tile : null;
+}
+
 /** Brings one tile of a pixel layer up to date, and returns its image or null. */
 function* updateTile(layer, cell, view) {
   const {context, scale, isLive} = view;
   const {baseAssetId} = layer.params;
-  const key = `${layer.id}/${baseAssetId}/${scale}/${cell.column}/${cell.row}`;
-  const cached = context.imageCache.get(key);
-  const previous = cached?.isComplete ? cached : null;
-  if (previous?.payload === layer.payload) {
-    return previous.image;
+  const key = `${layer.id}_${baseAssetId}_${scale}_${cell.column}_${cell.row}`;
+  const current = getCompleteTile(context, key);
+  if (current?.payload === layer.payload) {
+    return current.image;
   }
   const pixelBounds = expandBounds(cell.bounds, TILE_GUTTER);
   const bounds = scaleBounds(expandBounds(pixelBounds, 1), 1 / scale);
   const operations = getOperationIndex(context, layer).findOperations(bounds);
+  if (!current && !isLive) {
+    yield* context.getResource(createStoredTiles).restoreTile(key, operations);
+  }
+  const previous = getCompleteTile(context, key);
   if (previous && areArraysEqual(previous.operations, operations)) {
     previous.payload = layer.payload;
     return previous.image;

@@ -1,19 +1,23 @@
 import RBush from 'rbush';
 
 import {compareByOrder} from '../../document';
+import {transformBounds} from '../../geometry';
 import {drawImageAsset} from '../images';
+import {drawOperation} from './draw-operation';
 import {OPERATION_TYPES} from '.';
-
-const PICTURE_BYTES_PER_SAMPLE_BYTE = 4;
 
 const boundsByOperation = new WeakMap();
 
 export function getOperationBounds(operation, context) {
   if (!boundsByOperation.has(operation)) {
-    boundsByOperation.set(operation, {
-      ...OPERATION_TYPES[operation.type].getBounds(operation, context),
+    const localBounds = OPERATION_TYPES[operation.type].getBounds(
       operation,
-    });
+      context,
+    );
+    const {minX, minY, maxX, maxY} = operation.transform
+      ? transformBounds(operation.transform, localBounds)
+      : localBounds;
+    boundsByOperation.set(operation, {minX, minY, maxX, maxY, operation});
   }
   return boundsByOperation.get(operation);
 }
@@ -70,21 +74,8 @@ export function getOperationIndex(context, layer) {
 }
 
 export function* drawOperations(canvas, operations, view) {
-  const {context} = view;
   for (const operation of operations) {
-    const {record, draw} = OPERATION_TYPES[operation.type];
-    if (record) {
-      const byteSize =
-        PICTURE_BYTES_PER_SAMPLE_BYTE * (operation.samples?.byteLength ?? 256);
-      canvas.drawPicture(
-        context.getPicture(
-          {key: operation, dependencies: [], byteSize},
-          (pictureCanvas) => record(pictureCanvas, operation, context),
-        ),
-      );
-    } else {
-      yield* draw(canvas, operation, view);
-    }
+    yield* drawOperation(canvas, operation, view);
     yield;
   }
 }

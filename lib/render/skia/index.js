@@ -3,3 +3,4 @@ export * from './drawing';
 export * from './enums';
 export * from './images';
 export * from './paths';
+export * from './picture-chain';

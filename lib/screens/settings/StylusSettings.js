@@ -1,4 +1,11 @@
-import {Section, SwitchField} from '../../components';
+import {
+  Button,
+  CurveEditor,
+  Label,
+  Section,
+  SwitchField,
+} from '../../components';
+import {LINEAR_CURVE_POINTS} from '../../geometry';
 import {useApp, useSettings} from '../../stores';
 
 export default function StylusSettings() {
@@ -18,6 +25,24 @@ export default function StylusSettings() {
         value={settings.usesStylusPressure}
         onChange={(usesStylusPressure) => setState({usesStylusPressure})}
       />
+      {settings.usesStylusPressure && (
+        <>
+          <Label>Pressure curve</Label>
+          <Label variant="caption">
+            Raise the curve to get a bolder line from a light hand.
+          </Label>
+          <CurveEditor
+            label="Pressure curve"
+            points={settings.pressureCurve}
+            onCommit={(pressureCurve) => setState({pressureCurve})}
+          />
+          <Button
+            label="Reset curve"
+            variant="flat"
+            onPress={() => setState({pressureCurve: LINEAR_CURVE_POINTS})}
+          />
+        </>
+      )}
     </Section>
   );
 }
