@@ -4,5 +4,9 @@ export const CANVAS_COLORS = {
   handle: '#ffffff',
   snapLine: '#ff1654',
   guide: '#00b4d8',
+  margin: '#b05bd6',
+  baselineGrid: '#70c1b3',
+  frameEdge: '#8a9ba3b3',
+  warning: '#c77700',
   paper: '#ffffff',
 };

@@ -13,6 +13,7 @@ export const DEFAULT_EXPORT_OPTIONS = {
   scale: 1,
   quality: 90,
   isTransparent: true,
+  textAsOutlines: false,
 };
 
 function getPageIndexes({pages}, {pageFrom, pageTo}) {

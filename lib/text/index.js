@@ -9,3 +9,4 @@ export {HYPHENATION_LANGUAGES} from './hyphenation';
 export * from './text-engine';
 export * from './text-path';
 export * from './text-problems';
+export {getEmbeddingLevels} from './bidi';

@@ -1,3 +1,6 @@
+import {listFontFormats} from '../document';
+import {findFontFace, listFontFaces} from './fonts/font-faces';
+
 const MISSING_GLYPH_ID = 0;
 
 const problemsByLayout = new WeakMap();
@@ -32,4 +35,25 @@ export function getFontProblems(layout) {
   if (!problemsByLayout.has(layout))
     problemsByLayout.set(layout, findProblems(layout));
   return problemsByLayout.get(layout);
+}
+
+/** Returns `{fontFamily, substituteFamily, hasSameMetrics}` for each family that `document` names but lacks. */
+export function listMissingFonts(document, services) {
+  const faces = listFontFaces(document, services);
+  const fonts = new Map();
+  listFontFormats(document).forEach((format) => {
+    const {fontFamily} = format;
+    const {face, isSubstitute, hasSameMetrics} = findFontFace(
+      faces,
+      format,
+      document.fontSubstitutes,
+    );
+    if (isSubstitute)
+      fonts.set(fontFamily, {
+        fontFamily,
+        substituteFamily: face.family,
+        hasSameMetrics,
+      });
+  });
+  return [...fonts.values()];
 }

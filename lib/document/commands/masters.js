@@ -1,5 +1,4 @@
 import {createTranslation} from '../../geometry';
-import {createId} from '../../runtime';
 import {getBaseState} from '../drafts';
 import {createFragment, insertFragment, renewFragmentIds} from '../fragments';
 import {getChildIds} from '../layer-tree';

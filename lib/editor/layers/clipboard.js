@@ -1,4 +1,4 @@
-import {createFragment, getPageBounds, locatePage} from '../../document';
+import {getPageBounds, locatePage} from '../../document';
 import {
   containsPoint,
   createScale,
@@ -10,6 +10,7 @@ import {
 } from '../../geometry';
 import {getSpreadFrame} from '../../render';
 import {getUserMessage} from '../../runtime';
+import {createShownFragment} from '../text/shown-text';
 import {deleteSelection, insertAndSelect} from './layer-actions';
 
 /** An app resource, so that layers can be pasted into another document. */
@@ -25,7 +26,7 @@ export function copySelection(editor) {
   const document = editor.getDocument();
   const {selectedLayerIds} = editor.store.getState();
   editor.app.getResource(createClipboard).content = {
-    fragment: createFragment(document, selectedLayerIds),
+    fragment: createShownFragment(editor, selectedLayerIds),
     bounds: selectedLayerIds.reduce(
       (bounds, id) => uniteBounds(bounds, getSpreadFrame(editor.context, id)),
       null,

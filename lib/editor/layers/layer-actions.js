@@ -1,7 +1,6 @@
 import {
   addMask,
   convertToMask,
-  createFragment,
   createGroupLayer,
   createGroupRecipes,
   createMaskSettings,
@@ -17,6 +16,7 @@ import {
   updateLayer,
 } from '../../document';
 import {getEditableLayerIds} from '../selection/selection-box';
+import {createShownFragment} from '../text/shown-text';
 
 /** Returns the selected layers that can be restacked. If there are none, it says why. */
 function getMovableLayerIds(editor, {includesMasks = false} = {}) {
@@ -59,10 +59,7 @@ export function duplicateSelection(editor) {
   insertAndSelect(
     editor,
     'Duplicate',
-    createFragment(
-      editor.getDocument(),
-      editor.store.getState().selectedLayerIds,
-    ),
+    createShownFragment(editor, editor.store.getState().selectedLayerIds),
   );
 }
 

@@ -13,10 +13,19 @@ import {readDocx} from './read-docx';
 
 // This is several times the text of 500 pages.
 const MAX_TEXT_BYTE_SIZE = 16 * 1024 ** 2;
+const MAX_DOCX_BYTE_SIZE = 500 * 1024 ** 2;
 // RTF, PDF, and the container of .doc files and of .docx files with a password.
 const OTHER_SIGNATURES = ['{\\rtf', '%PDF', '\xd0\xcf\x11\xe0'];
 const OTHER_FORMAT_MESSAGE =
   'This is not a .txt or .docx file. Save it as one of these, without a password, and try again.';
+
+export function assertTextFileSize(byteSize, maxByteSize = MAX_DOCX_BYTE_SIZE) {
+  if (byteSize > maxByteSize) {
+    throw new UserError(
+      `This file is ${formatByteSize(byteSize)}. The limit is ${formatByteSize(maxByteSize)}.`,
+    );
+  }
+}
 
 function decodeText(bytes) {
   try {
@@ -31,11 +40,7 @@ function decodeText(bytes) {
 }
 
 async function readPlainText(reader) {
-  if (reader.byteSize > MAX_TEXT_BYTE_SIZE) {
-    throw new UserError(
-      `This text is ${formatByteSize(reader.byteSize)}. The limit is ${formatByteSize(MAX_TEXT_BYTE_SIZE)}.`,
-    );
-  }
+  assertTextFileSize(reader.byteSize, MAX_TEXT_BYTE_SIZE);
   const text = decodeText(await reader.readAll());
   if (text.includes('\0')) throw new UserError(OTHER_FORMAT_MESSAGE);
   const paragraphs = normalizeStoryText(text)

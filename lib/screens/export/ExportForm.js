@@ -22,7 +22,9 @@ const styles = {
 };
 
 export default function ExportForm({form: {control, setValue}, document}) {
-  const {format, scale, quality, isTransparent} = useWatch({control});
+  const {format, scale, quality, isTransparent, textAsOutlines} = useWatch({
+    control,
+  });
   const [{width, height}] = document.pages;
   return (
     <>
@@ -71,6 +73,14 @@ export default function ExportForm({form: {control, setValue}, document}) {
           max={100}
           value={quality}
           onCommit={(value) => setValue('quality', value)}
+        />
+      )}
+      {format === 'svg' && document.stories.size > 0 && (
+        <SwitchField
+          label="Text as outlines"
+          description="It looks the same everywhere, but cannot be retyped."
+          value={textAsOutlines}
+          onChange={(value) => setValue('textAsOutlines', value)}
         />
       )}
       {format === 'png' && (

@@ -13,6 +13,8 @@ import {
 } from '../../geometry';
 
 const MAX_DPI = 2400;
+const DEFAULT_MARGINS = {px: '0', mm: '15', in: '0.5'};
+const MAX_MARGIN_RATIO = 0.1;
 
 function createIntegerSchema(min, max) {
   return z
@@ -61,8 +63,12 @@ export const newDocumentSchema = z
       if (message) context.addIssue({code: 'custom', path: [name], message});
     });
   })
-  .transform((fields) => ({
-    ...fields,
-    width: parseLength(fields.width, fields),
-    height: parseLength(fields.height, fields),
-  }));
+  .transform((fields) => {
+    const width = parseLength(fields.width, fields);
+    const height = parseLength(fields.height, fields);
+    const margin = Math.min(
+      parseLength(DEFAULT_MARGINS[fields.unit], fields),
+      MAX_MARGIN_RATIO * Math.min(width, height),
+    );
+    return {...fields, width, height, margin};
+  });

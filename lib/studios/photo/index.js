@@ -1,4 +1,5 @@
 import {moveTool} from '../../editor';
+import {textTool} from '../../editor/text';
 import AdjustmentSection from './AdjustmentSection';
 import AdjustmentsPanel from './AdjustmentsPanel';
 
@@ -6,7 +7,7 @@ export const photoStudio = {
   id: 'photo',
   label: 'Photo',
   icon: 'image-outline',
-  tools: [moveTool],
+  tools: [moveTool, textTool],
   panels: [
     {
       label: 'Adjustments',

@@ -1,5 +1,6 @@
 import {decodeImageAsset} from '../../../render';
 import {createElement, createImageElement} from './markup';
+import {writeTextLayer} from './write-text';
 import {writeVectorLayer} from './write-vector';
 
 async function writeGroupLayer(layer, exporter) {
@@ -31,5 +32,9 @@ function isPlainImage({params: {assetId, ...settings}}) {
 export const LAYER_WRITERS = {
   group: {write: writeGroupLayer},
   image: {write: writeImageLayer, supportsLayer: isPlainImage},
+  text: {
+    write: writeTextLayer,
+    supportsLayer: ({params}) => !params.fallbackAssetId,
+  },
   vector: {write: writeVectorLayer},
 };

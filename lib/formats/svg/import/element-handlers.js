@@ -1,6 +1,7 @@
 import {readImage} from './read-image';
 import {SHAPE_ELEMENT_NAMES, readShape} from './read-shape';
 import {readGroup, readSvg, readSwitch, readUse} from './read-structure';
+import {readText} from './text/read-text';
 
 function createOmissionHandler(message) {
   return function* reportOmission(element, {importer}) {
@@ -25,6 +26,6 @@ export const ELEMENT_HANDLERS = new Map([
   ['image', readImage],
   ['svg', readSvg],
   ['switch', readSwitch],
-  ['text', createOmissionHandler('Text was left out.')],
+  ['text', readText],
   ['use', readUse],
 ]);

@@ -5,6 +5,7 @@ import {
   createMaskSettings,
   createShapeLayer,
   createSolidPaint,
+  createStory,
 } from '../../../document';
 import {
   createTranslation,
@@ -127,7 +128,13 @@ export function dissolvePlainGroups(nodes) {
 }
 
 export function appendNode(document, {layer, children, mask}, parentId = null) {
-  appendLayer(document, {...layer, parentId});
+  const {paragraphs, ...fields} = layer;
+  if (paragraphs) {
+    const story = {...createStory({paragraphs}), frameIds: [layer.id]};
+    document.stories.set(story.id, story);
+    fields.params = {...layer.params, storyId: story.id};
+  }
+  appendLayer(document, {...fields, parentId});
   if (mask) appendNode(document, mask, layer.id);
   children.forEach((child) => appendNode(document, child, layer.id));
 }

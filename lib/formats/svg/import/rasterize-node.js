@@ -61,11 +61,11 @@ export function* renderNode(
   node,
   frame,
 ) {
-  const {pages, layers} = createDocument({
+  const {pages, layers, stories} = createDocument({
     width: frame.width,
     height: frame.height,
   });
-  const document = {...importedDocument, pages, layers};
+  const document = {...importedDocument, pages, layers, stories};
   appendNode(document, createGroupNode([node], {transform: frame.matrix}));
   const context = yield* waitForResult(
     createRenderContext({services, document, assetStore}),

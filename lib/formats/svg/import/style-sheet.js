@@ -3,6 +3,7 @@ import generateCss from 'css-tree/generator';
 import parseCss from 'css-tree/parser';
 
 import {getTextContent} from '../../shared/xml';
+import {expandFontShorthand} from './text/font-shorthand';
 
 const SPECIFICITY_WEIGHTS = {
   IdSelector: 1e6,
@@ -37,8 +38,11 @@ export function parseDeclarations(text) {
   for (const match of text
     .replace(COMMENT_PATTERN, '')
     .matchAll(DECLARATION_PATTERN)) {
-    declarations[match[3] ? 'important' : 'normal'][match[1].toLowerCase()] =
-      match[2].trim();
+    const name = match[1].toLowerCase();
+    const values = declarations[match[3] ? 'important' : 'normal'];
+    if (name === 'font')
+      Object.assign(values, expandFontShorthand(match[2].trim()));
+    else values[name] = match[2].trim();
   }
   return declarations;
 }
