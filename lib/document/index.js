@@ -1,5 +1,7 @@
+export * from './ai-results';
 export * from './brushes';
 export * from './changes';
+export * from './commands/ai-results';
 export * from './commands/arrangement';
 export * from './commands/document';
 export * from './commands/image-frames';

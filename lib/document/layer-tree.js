@@ -18,7 +18,9 @@ export function compareByOrder(first, second) {
 
 function buildTree(layers) {
   const childrenByContainer = new Map();
+  const aiResultIds = [];
   layers.forEach((layer) => {
+    if (layer.type === 'ai-result') aiResultIds.push(layer.id);
     if (layer.maskSettings) return;
     const containerId = getContainerId(layer);
     if (!childrenByContainer.has(containerId)) {
@@ -33,7 +35,7 @@ function buildTree(layers) {
       children.sort(compareByOrder).map(({id}) => id),
     );
   });
-  return {layerCount: layers.size, childIds};
+  return {layerCount: layers.size, childIds, aiResultIds};
 }
 
 function findInsertionIndex(siblingIds, layer, layers) {
@@ -99,17 +101,28 @@ export function deriveLayerTree(previousLayers, layers, changedLayerIds) {
       layer.id,
     );
   });
-  trees.set(layers, {layerCount: layers.size, childIds});
+  const aiResultIds = [
+    ...new Set([...previousTree.aiResultIds, ...changedLayerIds]),
+  ].filter((id) => layers.get(id)?.type === 'ai-result');
+  trees.set(layers, {layerCount: layers.size, childIds, aiResultIds});
 }
 
-/** Returns the children of a page or a layer, bottom to top. */
-export function getChildIds(document, containerId) {
+function getTree(document) {
   const {layers} = getBaseState(document);
   // The size differs when appendLayer has extended a document under construction.
   if (trees.get(layers)?.layerCount !== layers.size) {
     trees.set(layers, buildTree(layers));
   }
-  return trees.get(layers).childIds.get(containerId) ?? NO_CHILDREN;
+  return trees.get(layers);
+}
+
+/** Returns the children of a page or a layer, bottom to top. */
+export function getChildIds(document, containerId) {
+  return getTree(document).childIds.get(containerId) ?? NO_CHILDREN;
+}
+
+export function getAiResultIds(document) {
+  return getTree(document).aiResultIds;
 }
 
 /** Returns the ancestors of a layer, from its parent outward. */

@@ -1,3 +1,4 @@
+import {isLayerShown} from '../document';
 import {
   containsPoint,
   createBounds,
@@ -66,7 +67,11 @@ function drawsPixels(context, item, {bounds}) {
 
 function findHitInItem(context, item, probe) {
   const {layer} = item;
-  if (layer.locked || !layer.visible || layer.type === 'adjustment') {
+  if (
+    layer.locked ||
+    !isLayerShown(context.document, layer) ||
+    layer.type === 'adjustment'
+  ) {
     return null;
   }
   if (layer.type !== 'group') {

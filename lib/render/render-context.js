@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 
 import {convertColor, loadColorTransforms, resolveColor} from '../color';
-import {getAncestorIds} from '../document';
+import {getAncestorIds, getReplacedLayerIds} from '../document';
 import {areArraysEqual, createResourceRegistry} from '../runtime';
 import {SurfacePool} from './compositor/surface-pool';
 import {LAYER_TYPES, getLayerType} from './layer-types';
@@ -35,6 +35,15 @@ function groupPatchesByLayer(patches) {
     patchesByLayerId.get(patch.path[1]).push(patch);
   });
   return patchesByLayerId;
+}
+
+/** A layer is redrawn when an ai-result layer starts or stops replacing it, although its record is the same. */
+function createReplacementPatches(previousDocument, document) {
+  const previousIds = getReplacedLayerIds(previousDocument);
+  const ids = getReplacedLayerIds(document);
+  return [...previousIds, ...ids]
+    .filter((id) => previousIds.has(id) !== ids.has(id))
+    .map((id) => ({path: ['layers', id, 'visible']}));
 }
 
 /**
@@ -130,7 +139,9 @@ export class RenderContext {
   /** Follows a DocumentChange. */
   applyChange({document, patches, isPreview}) {
     const previousDocument = this.document;
-    const patchesByLayerId = groupPatchesByLayer(patches);
+    const patchesByLayerId = groupPatchesByLayer(
+      patches.concat(createReplacementPatches(previousDocument, document)),
+    );
     const layerIds = new Set(patchesByLayerId.keys());
     const findChangedIds = (isSame) =>
       [...layerIds].filter(

@@ -35,7 +35,7 @@ export function getVisibleLayerBounds({document, scene}, layerId) {
 function* drawLayerRegions(
   context,
   canvas,
-  {layerId, scale, pixelBounds, overrides},
+  {layerId, matrix, pixelBounds, overrides, getDisplayOpacity},
 ) {
   const {document} = context;
   const layer = document.layers.get(layerId);
@@ -43,17 +43,16 @@ function* drawLayerRegions(
   if (!layer) return;
   const item = {
     layer: {...layer, opacity: 1, blendMode: 'normal', ...overrides},
-    parentMatrix: multiplyMatrices(
-      createScale(scale),
-      getContainerMatrix(document, layer),
-    ),
+    parentMatrix: multiplyMatrices(matrix, getContainerMatrix(document, layer)),
     pageIndex: locatePage(document, layer.pageId).pageIndex,
   };
   const createTarget = (bounds) => new SurfaceTarget(context, bounds);
   for (const cell of getGridCells(pixelBounds, REGION_SIZE)) {
     const target = createTarget(intersectBounds(cell.bounds, pixelBounds));
     try {
-      yield* drawItems({context, createTarget}, target, [item]);
+      yield* drawItems({context, createTarget, getDisplayOpacity}, target, [
+        item,
+      ]);
       const image = target.readImage();
       canvas.drawImage(
         image,
@@ -64,6 +63,28 @@ function* drawLayerRegions(
     } finally {
       target.dispose();
     }
+  }
+}
+
+/** Resolves to the image of one layer within `pixelBounds`. `matrix` maps its spread to pixels. */
+export async function renderLayerRegion(
+  context,
+  layerId,
+  {signal, ...options},
+) {
+  const {width, height} = toRect(options.pixelBounds);
+  assertImageSize(width, height);
+  const surface = context.graphics.createRasterSurface(width, height);
+  try {
+    await runRenderTask(
+      context,
+      () =>
+        drawLayerRegions(context, surface.getCanvas(), {layerId, ...options}),
+      signal,
+    );
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
   }
 }
 
@@ -82,25 +103,13 @@ export async function renderLayerImage(
   const pixelBounds = roundBoundsOut(scaleBounds(bounds, scale));
   const {width, height} = toRect(pixelBounds);
   if (width * height === 0) return null;
-  assertImageSize(width, height);
-  const surface = context.graphics.createRasterSurface(width, height);
-  try {
-    await runRenderTask(
-      context,
-      () =>
-        drawLayerRegions(context, surface.getCanvas(), {
-          layerId,
-          scale,
-          pixelBounds,
-          overrides,
-        }),
+  return {
+    image: await renderLayerRegion(context, layerId, {
+      matrix: createScale(scale),
+      pixelBounds,
+      overrides,
       signal,
-    );
-    return {
-      image: surface.makeImageSnapshot(),
-      bounds: scaleBounds(pixelBounds, 1 / scale),
-    };
-  } finally {
-    surface.dispose();
-  }
+    }),
+    bounds: scaleBounds(pixelBounds, 1 / scale),
+  };
 }

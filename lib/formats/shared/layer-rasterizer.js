@@ -3,6 +3,7 @@ import {
   getContainerMatrix,
   getPageBounds,
   locatePage,
+  isLayerShown,
 } from '../../document';
 import {
   createBounds,
@@ -58,7 +59,7 @@ export class LayerRasterizer {
   getVisibleLayers(layerIds = []) {
     return layerIds
       .map((id) => this.context.document.layers.get(id))
-      .filter(({visible}) => visible);
+      .filter((layer) => isLayerShown(this.context.document, layer));
   }
 
   /** Returns the visible children of a group, bottom to top, without those that are clipped to another. */

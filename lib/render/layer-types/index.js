@@ -1,4 +1,5 @@
 import {adjustmentLayerType} from './adjustment-layer';
+import {aiResultLayerType} from './ai-result-layer';
 import {imageLayerType} from './image-layer';
 import {pixelLayerType} from './pixel-layer';
 import {textLayerType} from './text-layer';
@@ -33,6 +34,7 @@ import {vectorLayerType} from './vector-layer';
 
 export const LAYER_TYPES = {
   adjustment: adjustmentLayerType,
+  'ai-result': aiResultLayerType,
   image: imageLayerType,
   pixel: pixelLayerType,
   text: textLayerType,

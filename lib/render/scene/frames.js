@@ -1,4 +1,4 @@
-import {getChildIds, getLayerMatrix} from '../../document';
+import {getChildIds, getLayerMatrix, isLayerShown} from '../../document';
 import {transformBounds, uniteBounds} from '../../geometry';
 import {getLayerType} from '../layer-types';
 
@@ -13,7 +13,8 @@ export function getLayerFrame(context, layer) {
   }
   return getChildIds(context.document, layer.id).reduce((bounds, id) => {
     const child = context.document.layers.get(id);
-    const frame = child.visible && getLayerFrame(context, child);
+    const frame =
+      isLayerShown(context.document, child) && getLayerFrame(context, child);
     return frame
       ? uniteBounds(bounds, transformBounds(child.transform, frame))
       : bounds;

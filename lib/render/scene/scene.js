@@ -6,6 +6,7 @@ import {
   getContainerId,
   getLayerMatrix,
   locatePage,
+  isLayerShown,
 } from '../../document';
 import {
   UNBOUNDED,
@@ -133,7 +134,9 @@ export class Scene {
     let entry = this.entries.get(layerId);
     if (entry === undefined) {
       const layer = this.context.document.layers.get(layerId);
-      const contentBounds = layer.visible ? this.getContentBounds(layer) : null;
+      const contentBounds = isLayerShown(this.context.document, layer)
+        ? this.getContentBounds(layer)
+        : null;
       entry =
         contentBounds &&
         Object.assign(mapToContainer(layer, contentBounds), {id: layerId});

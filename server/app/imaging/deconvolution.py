@@ -7,13 +7,15 @@ import numpy as np
 from app.imaging.arrays import FloatArray
 from app.imaging.fourier import (
     Spectrum,
+    compute_laplacian_response,
     compute_response,
     compute_spectrum,
+    filter_gradients,
     get_padded_shape,
     invert_spectrum,
+    pad_periodically,
 )
 
-LAPLACIAN = np.array([[0, -1, 0], [-1, 4, -1], [0, -1, 0]], np.float32)
 # The weights are relative to the variance of the noise.
 VARIATION_WEIGHT = 25.0
 SHRINKAGE_THRESHOLDS = (0.4, 0.2, 0.1, 0.05, 0.025)
@@ -21,23 +23,10 @@ DENOISER_WEIGHTS = (150.0, 300.0)
 FINAL_WEIGHT = 2000.0
 
 
-def pad_periodically(channels: FloatArray, shape: tuple[int, ...]) -> FloatArray:
-    """Extends `channels` to `shape` with ramps between opposite edges, so that it tiles."""
-    for axis, length in enumerate(shape, start=1):
-        first, last = channels.take(0, axis), channels.take(-1, axis)
-        ramp = np.linspace(last, first, length - channels.shape[axis], axis=axis, dtype=np.float32)
-        channels = np.concatenate([channels, ramp], axis)
-    return channels
-
-
 def shrink_gradients(channels: FloatArray, threshold: float) -> FloatArray:
-    """Shortens each color gradient by `threshold`, and returns their negative divergence."""
-    vertical, horizontal = (np.roll(channels, -1, axis) - channels for axis in (1, 2))
-    magnitude = np.sqrt((vertical**2 + horizontal**2).sum(axis=0))
-    factor = 1 - threshold / np.maximum(magnitude, threshold)
-    vertical *= factor
-    horizontal *= factor
-    return np.asarray(np.roll(vertical, 1, 1) - vertical + np.roll(horizontal, 1, 2) - horizontal)
+    return filter_gradients(
+        channels, lambda squared: 1 - threshold / np.maximum(np.sqrt(squared), threshold)
+    )
 
 
 class BlurModel:
@@ -70,7 +59,7 @@ def deconvolve_tile(
     """Removes the blur `kernel` from an RGB tile by half-quadratic splitting."""
     model = BlurModel(tile, kernel)
     sharp = model.blurred
-    laplacian_response = compute_response(LAPLACIAN, sharp.shape).real
+    laplacian_response = compute_laplacian_response(sharp.shape)
     for threshold in SHRINKAGE_THRESHOLDS:
         weight = VARIATION_WEIGHT * noise_level**2 / threshold
         prior = weight * shrink_gradients(sharp, threshold)

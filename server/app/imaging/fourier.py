@@ -1,5 +1,6 @@
-"""Real 2D Fourier transforms over the last two axes, in single precision."""
+"""Operations on periodic images. Transforms cover the last two axes, in single precision."""
 
+from collections.abc import Callable
 from typing import Any
 
 import numpy as np
@@ -10,6 +11,8 @@ from app.imaging.arrays import FloatArray
 
 Spectrum = NDArray[Any]
 Shape = tuple[int, ...]
+
+LAPLACIAN = np.array([[0, -1, 0], [-1, 4, -1], [0, -1, 0]], np.float32)
 
 
 def get_padded_shape(shape: Shape, padding: int) -> Shape:
@@ -41,3 +44,27 @@ def crop_around_origin(values: FloatArray, size: int) -> FloatArray:
     """Returns the size × size window of a periodic array that is centered on index (0, 0)."""
     offsets = np.arange(size) - size // 2
     return np.asarray(values.take(offsets, axis=0, mode="wrap").take(offsets, axis=1, mode="wrap"))
+
+
+def compute_laplacian_response(shape: Shape) -> FloatArray:
+    return compute_response(LAPLACIAN, shape).real
+
+
+def pad_periodically(channels: FloatArray, shape: tuple[int, ...]) -> FloatArray:
+    """Extends `channels` to `shape` with ramps between opposite edges, so that it tiles."""
+    for axis, length in enumerate(shape, start=1):
+        first, last = channels.take(0, axis), channels.take(-1, axis)
+        ramp = np.linspace(last, first, length - channels.shape[axis], axis=axis, dtype=np.float32)
+        channels = np.concatenate([channels, ramp], axis)
+    return channels
+
+
+def filter_gradients(
+    channels: FloatArray, get_factor: Callable[[FloatArray], FloatArray]
+) -> FloatArray:
+    """Scales gradients by `get_factor(squared_magnitude)`, and returns the divergence, negated."""
+    vertical, horizontal = (np.roll(channels, -1, axis) - channels for axis in (1, 2))
+    factor = get_factor((vertical**2 + horizontal**2).sum(axis=0))
+    vertical *= factor
+    horizontal *= factor
+    return np.asarray(np.roll(vertical, 1, 1) - vertical + np.roll(horizontal, 1, 2) - horizontal)

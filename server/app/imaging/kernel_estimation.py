@@ -1,8 +1,7 @@
-"""Blind blur kernel estimation by variational Bayes, from coarse to fine.
+"""Blind blur kernel estimation, from coarse to fine (Xu, Zheng and Jia, 2013).
 
-The method follows Levin et al. (2011), with the scale-free sparse prior of Wipf and Zhang (2014).
-It alternates between the posterior of the sharp image's gradients and the kernel that best
-explains the blurred gradients under that posterior.
+It alternates between a sharp image that has only a few step edges, and the kernel that best turns
+those edges into the blurred ones.
 """
 
 import math
@@ -15,21 +14,27 @@ from app.imaging.arrays import CancellationCheck, FloatArray, scale_image
 from app.imaging.fourier import (
     Spectrum,
     apply_filter,
+    compute_laplacian_response,
     compute_response,
     compute_spectrum,
     crop_around_origin,
+    filter_gradients,
     get_padded_shape,
     invert_spectrum,
+    pad_periodically,
 )
 
 COARSEST_KERNEL_SIZE = 5
 LEVEL_SCALE = math.sqrt(0.5)
-ITERATIONS_PER_LEVEL = 10
-GRADIENT_SOLVER_ITERATIONS = 5
-KERNEL_SOLVER_ITERATIONS = 40
-NOISE_LEVEL = 0.012
-START = 2.0
-THRESHOLD = 0.03
+ITERATIONS_PER_LEVEL = 5
+# The cost of a nonzero gradient falls over the levels, so that ever weaker edges take part.
+EDGE_COST_RANGE = (4e-3, 3e-4)
+SPLITTING_WEIGHT_GROWTH = 2
+MAX_SPLITTING_WEIGHT = 10
+KERNEL_SOLVER_ITERATIONS = 60
+KERNEL_ENERGY_WEIGHT = 2.0
+KERNEL_SMOOTHNESS_WEIGHT = 1.0
+MIN_TAP_RATIO = 0.04
 MIN_COMPONENT_WEIGHT = 0.03
 
 
@@ -46,35 +51,25 @@ def compute_gradients(image: FloatArray, kernel_size: int) -> FloatArray:
     return padded
 
 
-def solve_gradients(
-    sharp: FloatArray,
-    kernel_power: Spectrum,
-    weights: FloatArray,
-    diagonal: FloatArray,
-    target: FloatArray,
-) -> None:
-    """Improves `sharp` in place as the solution of (KᵀK + weights) x = target.
-
-    This is the conjugate gradient method, preconditioned with the matrix's `diagonal`.
-    """
-    residual = target - apply_filter(sharp, kernel_power) - weights * sharp
-    direction = residual / diagonal
-    error = np.vdot(residual, direction)
-    for _ in range(GRADIENT_SOLVER_ITERATIONS):
-        if error < 1e-12:
-            return
-        product = apply_filter(direction, kernel_power) + weights * direction
-        step = error / np.vdot(direction, product)
-        sharp += step * direction
-        residual -= step * product
-        preconditioned = residual / diagonal
-        previous_error, error = error, np.vdot(residual, preconditioned)
-        direction = preconditioned + error / previous_error * direction
+def remove_weak_gradients(image: FloatArray, min_squared_magnitude: float) -> FloatArray:
+    return filter_gradients(image, lambda squared: squared > min_squared_magnitude)
 
 
-def solve_kernel(
-    kernel: FloatArray, sharp: FloatArray, blurred_spectrum: Spectrum, total_variance: float
-) -> FloatArray:
+def solve_step_edges(image: FloatArray, kernel: FloatArray, edge_cost: float) -> FloatArray:
+    """Deconvolves `image` with an L0 penalty on its gradients, by half-quadratic splitting."""
+    sharp = pad_periodically(image[np.newaxis], get_padded_shape(image.shape, len(kernel)))
+    response = compute_response(kernel, sharp.shape)
+    target, power = response.conj() * compute_spectrum(sharp), np.abs(response) ** 2
+    laplacian = compute_laplacian_response(sharp.shape)
+    weight = 2 * edge_cost
+    while weight < MAX_SPLITTING_WEIGHT:
+        prior = compute_spectrum(weight * remove_weak_gradients(sharp, edge_cost / weight))
+        sharp = invert_spectrum((target + prior) * (1 / (power + weight * laplacian)), sharp.shape)
+        weight *= SPLITTING_WEIGHT_GROWTH
+    return sharp[0, : image.shape[0], : image.shape[1]]
+
+
+def solve_kernel(kernel: FloatArray, sharp: FloatArray, blurred_spectrum: Spectrum) -> FloatArray:
     """Returns the non-negative least-squares kernel, by accelerated projected gradient descent."""
     size = len(kernel)
     sharp_spectrum = compute_spectrum(sharp)
@@ -86,7 +81,8 @@ def solve_kernel(
     target = correlate_with_sharp(blurred_spectrum, size)
     lookahead = np.zeros(get_padded_shape(kernel.shape, size), np.float32)
     autocorrelation = correlate_with_sharp(sharp_spectrum, 2 * size - 1)
-    response = compute_response(autocorrelation, lookahead.shape).real + total_variance
+    response = compute_response(autocorrelation, lookahead.shape).real + KERNEL_ENERGY_WEIGHT
+    response += KERNEL_SMOOTHNESS_WEIGHT * compute_laplacian_response(lookahead.shape)
     step = 1 / response.max()
     lookahead[:size, :size] = kernel
     for iteration in range(KERNEL_SOLVER_ITERATIONS):
@@ -96,24 +92,11 @@ def solve_kernel(
     return normalize_kernel(kernel)
 
 
-def refine_kernel(
-    image: FloatArray, kernel: FloatArray, check_cancellation: CancellationCheck
-) -> FloatArray:
-    blurred = compute_gradients(image, len(kernel))
-    blurred_spectrum = compute_spectrum(blurred)
-    sharp = blurred.copy()
-    variance = np.full_like(blurred, 1e-2)
-    for noise_level in np.geomspace(
-        START * NOISE_LEVEL, NOISE_LEVEL, ITERATIONS_PER_LEVEL
-    ).tolist():
-        check_cancellation()
-        response = compute_response(kernel, blurred.shape)
-        weights = noise_level**2 / (sharp**2 + variance)
-        diagonal = weights + np.vdot(kernel, kernel)
-        target = invert_spectrum(response.conj() * blurred_spectrum, blurred.shape)
-        solve_gradients(sharp, np.abs(response) ** 2, weights, diagonal, target)
-        variance = noise_level**2 / diagonal
-        kernel = solve_kernel(kernel, sharp, blurred_spectrum, float(variance.sum()))
+def refine_kernel(image: FloatArray, kernel: FloatArray, edge_costs: list[float]) -> FloatArray:
+    blurred_spectrum = compute_spectrum(compute_gradients(image, len(kernel)))
+    for edge_cost in edge_costs:
+        sharp = compute_gradients(solve_step_edges(image, kernel, edge_cost), len(kernel))
+        kernel = remove_kernel_noise(solve_kernel(kernel, sharp, blurred_spectrum))
     return kernel
 
 
@@ -122,7 +105,7 @@ def normalize_kernel(kernel: FloatArray) -> FloatArray:
 
 
 def remove_kernel_noise(kernel: FloatArray) -> FloatArray:
-    is_significant = kernel > THRESHOLD * kernel.max()
+    is_significant = kernel > MIN_TAP_RATIO * kernel.max()
     _, labels = cv2.connectedComponents(is_significant.astype(np.uint8))
     indices = labels.astype(np.intp)
     weights = np.bincount(indices.ravel(), (kernel * is_significant).ravel())
@@ -142,9 +125,10 @@ def estimate_kernel(
     """Returns the blur of a gray `image` as a centered kernel of the odd `kernel_size`."""
     level_count = 1 + round(math.log(COARSEST_KERNEL_SIZE / kernel_size, LEVEL_SCALE))
     kernel = normalize_kernel(np.outer([1, 4, 1], [1, 4, 1]))
-    for level in reversed(range(level_count)):
-        scale = LEVEL_SCALE**level
+    edge_costs = np.geomspace(*EDGE_COST_RANGE, level_count * ITERATIONS_PER_LEVEL)
+    for index, level_costs in enumerate(np.split(edge_costs, level_count), start=1):
+        check_cancellation()
+        scale = LEVEL_SCALE ** (level_count - index)
         kernel = resample_kernel(kernel, 1 / LEVEL_SCALE, math.ceil(kernel_size * scale) | 1)
-        kernel = refine_kernel(scale_image(image, scale), kernel, check_cancellation)
-        kernel = remove_kernel_noise(kernel)
+        kernel = refine_kernel(scale_image(image, scale), kernel, level_costs.tolist())
     return resample_kernel(kernel, 1, kernel_size)

@@ -11,7 +11,7 @@ FINE_SIGMA = 0.6
 COARSE_SIGMA = 2.5
 EDGE_PERCENTILE = 99.9
 EDGE_ANGLES = (0, math.pi / 4, math.pi / 2, 3 * math.pi / 4)
-MIN_SHARP_RATIO = 2.2
+MIN_SHARP_RATIO = 2.1
 MIN_EDGE_STRENGTH = 0.002
 MAX_SAMPLE_COUNT = 1_000_000
 # The median of the absolute value of a standard normal variable.
