@@ -163,13 +163,13 @@ describe('brush', () => {
 });
 
 describe('holding at the end of a stroke', () => {
-  async function drawAndHold(points) {
+  async function drawAndHold(points, releaseTime = 1000) {
     const editor = await openTestEditor();
     pressThrough(editor, points);
     await new Promise((resolve) => {
       setTimeout(resolve, SHAPE_HOLD_MS + 20);
     });
-    sendSample(editor, 'up', points.at(-1));
+    sendSample(editor, 'up', {...points.at(-1), time: releaseTime});
     return getStrokePoints(getOperations(editor)[0]);
   }
 
@@ -205,6 +205,10 @@ describe('holding at the end of a stroke', () => {
     expect(Math.max(...midpointXs) - Math.min(...midpointXs)).toBeLessThan(
       0.001,
     );
+  });
+
+  it('does not mistake delayed input for a hold', async () => {
+    expect(await drawAndHold(LINE, 50)).toHaveLength(22);
   });
 
   it('leaves a zigzag as it is', async () => {

@@ -17,6 +17,15 @@ function interpolatePath(points) {
   return [points[0], ...steps];
 }
 
+/** Returns a clock that advances 10 ms a call, so that a slow machine does not turn a drag into a hold. */
+function createGestureClock() {
+  let timestamp = Date.now() / 1000;
+  return () => {
+    timestamp = Math.min(Date.now() / 1000, timestamp + 0.01);
+    return timestamp;
+  };
+}
+
 /** Sends real pen and touch input to a page. Points are in page coordinates. */
 export async function createPointer(page) {
   const session = await page.context().newCDPSession(page);
@@ -26,7 +35,7 @@ export async function createPointer(page) {
       touchPoints: touchPoints.map((point, id) => ({...point, id})),
       timestamp,
     });
-  const sendPen = (type, point) =>
+  const sendPen = (type, point, timestamp) =>
     session.send('Input.dispatchMouseEvent', {
       type,
       pointerType: 'pen',
@@ -34,6 +43,7 @@ export async function createPointer(page) {
       buttons: type === 'mouseReleased' ? 0 : 1,
       clickCount: 1,
       force: 0.5,
+      timestamp,
       ...point,
     });
 
@@ -41,9 +51,11 @@ export async function createPointer(page) {
     /** A point can also have `force`, `tiltX`, `tiltY` and `twist`. One point is a tap. */
     async dragPen(...points) {
       const [first, ...others] = interpolatePath(points);
-      await sendPen('mousePressed', first);
-      for (const point of others) await sendPen('mouseMoved', point);
-      await sendPen('mouseReleased', points.at(-1));
+      const getTimestamp = createGestureClock();
+      await sendPen('mousePressed', first, getTimestamp());
+      for (const point of others)
+        await sendPen('mouseMoved', point, getTimestamp());
+      await sendPen('mouseReleased', points.at(-1), getTimestamp());
     },
     /** One point is a tap. */
     async dragFinger(...points) {
@@ -52,19 +64,18 @@ export async function createPointer(page) {
     /** Each argument is the path of one finger. */
     async dragFingers(...paths) {
       const steps = paths.map(interpolatePath);
+      const getTimestamp = createGestureClock();
       for (const index of steps[0].keys()) {
         await sendTouches(
           index === 0 ? 'touchStart' : 'touchMove',
           steps.map((path) => path[index]),
+          getTimestamp(),
         );
       }
-      await sendTouches('touchEnd', []);
+      await sendTouches('touchEnd', [], getTimestamp());
     },
-    /** The timestamps are explicit, so that a slow machine does not turn the tap into a hold. */
     async tapFingers(...points) {
-      const timestamp = Date.now() / 1000;
-      await sendTouches('touchStart', points, timestamp);
-      await sendTouches('touchEnd', [], timestamp + 0.05);
+      await this.dragFingers(...points.map((point) => [point]));
     },
   };
 }

@@ -94,11 +94,10 @@ export class StrokeSession {
     this.drawing.stroke.addSamples(packStrokePoints(points));
   }
 
-  /** Replaces the stroke with exact `points`, which are not stabilized. */
-  replacePoints(points) {
+  replacePoints(points, smoothing = 0) {
     this.points = points;
     this.operations.forEach((operation) =>
-      Object.assign(operation, {smoothing: 0}),
+      Object.assign(operation, {smoothing}),
     );
     this.drawing.clearSamples();
     // The curve passes through a point that is repeated.

@@ -29,20 +29,41 @@ export function createStrokeTool(editor, {action, getStyle}) {
       stroke.length >= MIN_SHAPE_LENGTH && recognizeShape(session.points);
     if (!shape) return;
     stroke.shapeKind = shape.kind;
+    stroke.freehand = {
+      points: session.points,
+      smoothing: session.operations[0].smoothing,
+    };
     session.replacePoints(applyTypicalSample(shape.points, session.points));
     editor.requestFrame();
   }
 
-  function restartHoldIfMoved({screenPoint}) {
+  function restartHoldIfMoved({screenPoint, time}) {
     const distance = getDistance(stroke.holdPoint, screenPoint);
     if (distance < HOLD_RADIUS) return;
     clearTimeout(stroke.holdTimeoutId);
     stroke.length += distance;
     stroke.holdPoint = screenPoint;
+    stroke.holdTime = time;
     stroke.holdTimeoutId = setTimeout(convertToShape, SHAPE_HOLD_MS);
   }
 
+  /** After a long task the timer fires before the samples that show that the pointer went on. */
+  function revertEarlyShape(events) {
+    const isEarly = ({time, phase, screenPoint}) =>
+      time - stroke.holdTime < SHAPE_HOLD_MS &&
+      (phase === 'up' ||
+        getDistance(stroke.holdPoint, screenPoint) >= HOLD_RADIUS);
+    if (stroke.shapeKind && events.some(isEarly)) {
+      stroke.shapeKind = null;
+      stroke.session.replacePoints(
+        stroke.freehand.points,
+        stroke.freehand.smoothing,
+      );
+    }
+  }
+
   function addEvents(events) {
+    revertEarlyShape(events);
     const {session, shapeKind} = stroke;
     const lastEvent = events[events.length - 1];
     if (shapeKind === 'line') {

@@ -3,6 +3,7 @@ import {
   BlendMode,
   DisposalScope,
   FilterMode,
+  TRANSPARENT,
   TileMode,
   beginLayer,
   clipToBounds,
@@ -125,6 +126,8 @@ export class PictureTarget extends RenderTarget {
   beginRecording() {
     this.recorder = this.scope.add(this.context.Skia.PictureRecorder());
     this.canvas = this.recorder.beginRecording(toRect(this.bounds));
+    // Skia skips any drawing whose shader samples a picture without commands.
+    this.canvas.drawColor(TRANSPARENT);
   }
 
   takePicture() {
