@@ -54,6 +54,7 @@ export async function createBrowserServices() {
     filePicker: {pickFile: () => pickBrowserFile()},
     photoPicker: {pickPhoto: () => pickBrowserFile('image/jpeg,image/png')},
     fileSharing: createBrowserFileSharing(fileSystem),
+    clipboard: navigator.clipboard,
     network,
     apiClient: createBrowserApiClient(query, {fileSystem, graphics}),
     billing: createFakeBilling({

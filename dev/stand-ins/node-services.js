@@ -4,6 +4,7 @@ import {basename, join} from 'node:path';
 import {createStandInApiClient} from './api-client';
 import {createFakeBilling} from './billing';
 import {createFakeServer} from './fake-server';
+import {createMemoryClipboard} from './clipboard';
 import {createMemoryFileSystem} from './file-system';
 import {createKeyValueStore} from './key-value-store';
 import {createNetwork} from './network';
@@ -31,6 +32,7 @@ export async function createNodeServices() {
     billing: createFakeBilling({keyValueStore: createKeyValueStore()}),
     keyValueStore: createKeyValueStore(),
     secureStore: createKeyValueStore(),
+    clipboard: createMemoryClipboard(),
     network: createNetwork(),
     loadBundledAsset,
   };

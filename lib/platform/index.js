@@ -2,6 +2,7 @@ import {createApiClient} from '../api';
 import PointerInputView from './PointerInputView';
 import {billing} from './billing';
 import {loadBundledAsset} from './bundled-assets';
+import {clipboard} from './clipboard';
 import {fileSharing} from './file-sharing';
 import {fileSystem} from './file-system';
 import {fileTransfer} from './file-transfer';
@@ -19,6 +20,7 @@ export function createPhoneServices({apiUrl}) {
     filePicker,
     photoPicker,
     fileSharing,
+    clipboard,
     network,
     billing,
     apiClient: createApiClient({baseUrl: apiUrl, fileTransfer}),

@@ -10,3 +10,4 @@ export * from './text-engine';
 export * from './text-path';
 export * from './text-problems';
 export {getEmbeddingLevels} from './bidi';
+export {getPairKerning} from './pair-kerning';

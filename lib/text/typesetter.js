@@ -2,6 +2,7 @@ import {PAGE_NUMBER_FIELD, getSpans, resolveFormat} from '../document';
 import {getEmbeddingLevels} from './bidi';
 import {findFontFace, listFallbackFaces} from './fonts/font-faces';
 import {loadHyphenator} from './hyphenation';
+import {kernFormatBoundary} from './pair-kerning';
 import {
   createBlankPiece,
   createGeneratedPiece,
@@ -137,10 +138,12 @@ export class Typesetter {
     const pieces = [];
     let spanStart = 0;
     for (const span of spans) {
+      const firstPieceIndex = pieces.length;
       style = yield* this.loadRunStyle(paragraph, span);
       for (const {text, level} of splitByLevel(span.text, spanStart, levels)) {
         yield* this.appendPieces(pieces, {text, level, style, pageLabel});
       }
+      kernFormatBoundary(pieces, firstPieceIndex);
       spanStart += span.length;
     }
     pieces.push(createBlankPiece({kind: 'end', style, level: isRtl ? 1 : 0}));

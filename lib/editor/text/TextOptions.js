@@ -4,7 +4,7 @@ import {useEditor} from '../editor-context';
 import {moveTool} from '../move-tool';
 import TextPanel from './panels/TextPanel';
 import {copyText, cutText, insertText, pasteText} from './text-clipboard';
-import {pickAndPlaceTextFile} from './text-flow';
+import {pickAndPlaceTextFile} from './text-flow-dialogs';
 import {useSelectedText, useTextSessionState} from './text-hooks';
 import {getEmphasisToggles, setCharacterFormat} from './text-selection';
 import {getTextSession} from './text-session';

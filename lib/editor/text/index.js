@@ -9,6 +9,7 @@ export {default as SelectField} from './panels/SelectField';
 export {default as TextControls} from './panels/TextControls';
 export * from './shown-text';
 export * from './text-flow';
+export * from './text-flow-dialogs';
 export * from './text-hooks';
 export * from './text-layers';
 export * from './text-outlines';

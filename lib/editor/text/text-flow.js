@@ -19,7 +19,6 @@ import {getTextEngine} from '../../render';
 import {createId, runTask} from '../../runtime';
 import {AssetStore, TEMPORARY_DIRECTORY} from '../../storage';
 import {createMarginFrame, planAutoflow} from '../../text';
-import {runWithProgress} from '../panels/run-with-progress';
 import {getBodyFontSize} from './text-layers';
 import {getTextSession} from './text-session';
 
@@ -59,12 +58,6 @@ export async function autoflowStory(editor, storyId, request) {
   editor.showMessage(
     (await executeWithAutoflow(editor, 'Autoflow', {storyId, ...request})) ??
       'All of the text already fits.',
-  );
-}
-
-export function autoflowWithProgress(editor, storyId) {
-  return runWithProgress(editor, 'Flowing text', (request) =>
-    autoflowStory(editor, storyId, request),
   );
 }
 
@@ -184,14 +177,4 @@ export async function placeTextFile(editor, file, request = {}) {
   }
   if (messages.some(Boolean))
     editor.showMessage(messages.filter(Boolean).join(' '));
-}
-
-export async function pickAndPlaceTextFile(editor) {
-  const file = await editor.services.filePicker
-    .pickFile()
-    .catch((error) => editor.showError(error));
-  if (file)
-    await runWithProgress(editor, `Placing ${file.name}`, (request) =>
-      placeTextFile(editor, file, request),
-    );
 }

@@ -26,6 +26,7 @@ const IDLE_STATE = {
   /** Character properties that were chosen at the caret, for the text that is typed next. */
   pendingFormat: null,
   isCaretOverset: false,
+  focusRequestCount: 0,
 };
 
 /** Returns where `position` of `previousStory` is after an undo or redo: at the end of what changed. */
@@ -47,7 +48,7 @@ function mapPosition(previousStory, story, position) {
 class TextSession {
   constructor(editor) {
     this.editor = editor;
-    this.store = createStore(() => ({...IDLE_STATE, focusRequestCount: 0}));
+    this.store = createStore(() => IDLE_STATE);
     this.story = null;
     /** The buffer of the last input event, which the phone can still hold after a newer one was sent. */
     this.reportedBuffer = null;

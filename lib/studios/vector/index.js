@@ -1,5 +1,6 @@
 import {resizeVectorLayer} from '../../document';
 import {moveTool, shapeTool} from '../../editor';
+import {textTool} from '../../editor/text';
 import {SHAPES} from '../../geometry';
 import CombinePanel from './actions/CombinePanel';
 import {getConversionActions} from './actions/action-list';
@@ -56,7 +57,7 @@ export const vectorStudio = {
   id: 'vector',
   label: 'Vector',
   icon: 'vector-curve',
-  tools: TOOLS,
+  tools: [...TOOLS, textTool],
   panels: [
     {
       label: 'Combine and convert',

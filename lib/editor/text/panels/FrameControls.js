@@ -57,7 +57,6 @@ function setSizing(draft, {frame, layout, alignment, sizing}) {
         }
       : {x, y};
   const plainFrame = frame.params.sizing === 'auto' && {
-    columnCount: 1,
     insets: {top: 0, right: 0, bottom: 0, left: 0},
   };
   updateTextFrame(draft, {
@@ -65,6 +64,7 @@ function setSizing(draft, {frame, layout, alignment, sizing}) {
     sizing,
     width: Math.max(width, line?.leading ?? 1),
     height,
+    columnCount: 1,
     ...plainFrame,
   });
   draft.layers.get(frame.id).transform = multiplyMatrices(
@@ -133,6 +133,7 @@ export default function FrameControls({selectedText: {frame, format, scale}}) {
     });
   const changeSizing = (value) =>
     layout &&
+    value !== sizing &&
     editor.execute('Text frame', (draft) =>
       setSizing(draft, {
         frame,

@@ -2,7 +2,7 @@ import {Button, ErrorNotice, Label} from '../../../components';
 import {getFrameStory, isLinkableFrame} from '../../../document';
 import {getFontProblems} from '../../../text';
 import {useEditor} from '../../editor-context';
-import {autoflowWithProgress} from '../text-flow';
+import {autoflowWithProgress} from '../text-flow-dialogs';
 import {useFrameLayout} from '../text-hooks';
 import MissingFontsPanel from './MissingFontsPanel';
 

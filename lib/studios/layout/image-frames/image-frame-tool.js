@@ -138,7 +138,12 @@ function createFrameSubpath(shape, {width, height}) {
         height,
         CORNER_RADIUS_RATIO * Math.min(width, height),
       )
-    : SHAPES[shape].createSubpath({...SHAPES[shape].defaults, width, height});
+    : SHAPES[shape].createSubpath({
+        ...SHAPES[shape].defaults,
+        kind: shape,
+        width,
+        height,
+      });
 }
 
 function startNewFrameDrag(editor, startEvent) {

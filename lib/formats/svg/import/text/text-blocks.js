@@ -4,7 +4,7 @@ import {
   transformSubpaths,
   uniteBounds,
 } from '../../../../geometry';
-import {getTextPathLength} from '../../../../text';
+import {getPairKerning, getTextPathLength} from '../../../../text';
 import {parsePathData} from '../path-data';
 import {getHref} from '../svg-source';
 import {parseCssLength, parseTransform} from '../values';
@@ -42,7 +42,7 @@ export function addToFormat(character, key, amount) {
     };
 }
 
-/** A task that returns the `width` of characters on one line, and the `ascent` and `descent` of their first font. */
+/** A task that returns the `pieces` and `width` of characters on one line, and the `ascent` and `descent` of their first font. */
 export function* measureCharacters(engine, characters) {
   const {pieces} = yield* engine.typesetter.shapeParagraph(
     createParagraph({spans: toSpans(characters)}),
@@ -56,6 +56,7 @@ export function* measureCharacters(engine, characters) {
   ] = pieces;
   const scale = fontSize / source.unitsPerEm;
   return {
+    pieces,
     width: pieces.reduce((sum, {width}) => sum + width, 0),
     ascent: source.ascent * scale,
     descent: -source.descent * scale,
@@ -140,26 +141,32 @@ function extendBlock(block, chunk, {x, y, anchor, penX}) {
 export function* arrangeBlocks(engine, characters) {
   const blocks = [];
   let pen = {x: 0, y: 0};
+  let lastPiece = null;
   for (const chunk of splitIntoChunks(characters)) {
     const [{span, dx = 0, dy = 0, x: startX = pen.x, y: startY = pen.y}] =
       chunk;
     const {style} = span.scope;
     const offsetY = applyOffsets(chunk);
-    const {width, ascent, descent} = yield* measureCharacters(engine, chunk);
+    const {pieces, width, ascent, descent} = yield* measureCharacters(
+      engine,
+      chunk,
+    );
     const startAnchor = ANCHOR_RATIOS.get(style['text-anchor']) ?? 0;
     const anchor = style.direction === 'rtl' ? 1 - startAnchor : startAnchor;
+    // The engine lets a final space hang past the anchor, whereas SVG counts it.
+    if (anchor !== 0 && chunk.at(-1).text === ' ') chunk.at(-1).text = '\u00a0';
+    const penX = pen.x + (lastPiece ? getPairKerning(lastPiece, pieces[0]) : 0);
     const x = startX + dx;
     const y = startY + dy;
-    const path = span.pathElement && readTextPath(span, dx - anchor * width);
+    const path =
+      span.pathElement &&
+      readTextPath(span, (chunk[0].x ?? 0) + dx - anchor * width);
     if (span.pathElement && !path) continue;
     if (path)
       chunk.forEach((character) =>
         addToFormat(character, 'baselineShift', -dy),
       );
-    if (
-      path ||
-      !extendBlock(blocks.at(-1), chunk, {x, y, anchor, penX: pen.x})
-    ) {
+    if (path || !extendBlock(blocks.at(-1), chunk, {x, y, anchor, penX})) {
       blocks.push({
         x,
         y,
@@ -180,6 +187,7 @@ export function* arrangeBlocks(engine, characters) {
       ),
     );
     pen = {x: x + (1 - anchor) * width, y: y + offsetY};
+    lastPiece = pieces.at(-2);
   }
   return blocks;
 }
