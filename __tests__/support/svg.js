@@ -33,13 +33,14 @@ export async function exportSvg({
   document,
   services: givenServices,
   assetStore,
+  options,
 }) {
   const services = givenServices ?? (await createNodeServices());
   const {path, byteSize, report} = await exportFile({
     services,
     document,
     assetStore,
-    options: {format: 'svg'},
+    options: {format: 'svg', ...options},
   });
   return {
     text: new TextDecoder().decode(
