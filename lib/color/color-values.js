@@ -8,12 +8,23 @@ import tinycolor from 'tinycolor2';
  * @typedef {{id: string, name: string, color: ProcessColor, isSpot: boolean}} Swatch
  */
 
+const HEX_COLOR_PATTERN = /^#[\da-f]{6}$/i;
+
 export function createColor(space, components, alpha = 1) {
   return {space, components, alpha};
 }
 
 /** Parses a hex or CSS color. Returns null if `text` is not a color. */
 export function parseColor(text) {
+  // A drawing can have thousands of hex colors, which tinycolor reads only after trying six other notations.
+  if (HEX_COLOR_PATTERN.test(text)) {
+    const value = parseInt(text.slice(1), 16);
+    return createColor('rgb', [
+      (value >> 16) / 255,
+      ((value >> 8) & 255) / 255,
+      (value & 255) / 255,
+    ]);
+  }
   const parsedColor = tinycolor(text);
   if (!parsedColor.isValid()) {
     return null;

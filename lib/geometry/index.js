@@ -3,6 +3,7 @@ export * from './bounds';
 export * from './curve-fitting';
 export * from './matrix';
 export * from './path';
+export * from './path-chunks';
 export * from './path-editing';
 export * from './point';
 export * from './scalar';

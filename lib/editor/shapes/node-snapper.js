@@ -1,6 +1,7 @@
 import {CANVAS_COLORS} from '../../components/canvas-colors';
 import {
   IDENTITY_MATRIX,
+  findNodesInBounds,
   getAngle,
   getDistance,
   interpolatePoint,
@@ -33,19 +34,14 @@ function findItemNodes(editor, item, bounds, excludedNodes) {
   }
   if (layer?.type !== 'vector') return [];
   const matrix = getItemMatrix(item);
-  const {minX, minY, maxX, maxY} = transformBounds(
-    invertMatrix(matrix),
-    bounds,
-  );
-  return getVectorSubpaths(layer, {
+  const subpaths = getVectorSubpaths(layer, {
     Skia: context.Skia,
     document: editor.getDocument(),
-  })
-    .flatMap(({nodes}) =>
-      nodes.filter(
-        ({x, y}) => x >= minX && x <= maxX && y >= minY && y <= maxY,
-      ),
-    )
+  });
+  return findNodesInBounds(
+    subpaths,
+    transformBounds(invertMatrix(matrix), bounds),
+  )
     .filter((node) => !excludedNodes.has(node))
     .map((node) => transformPoint(matrix, node));
 }

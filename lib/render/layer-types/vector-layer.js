@@ -1,9 +1,5 @@
-import {expandBounds} from '../../geometry';
-import {
-  drawSubpaths,
-  getEditablePathBounds,
-  getVectorSubpaths,
-} from '../vector';
+import {expandBounds, getCachedPathBounds} from '../../geometry';
+import {drawSubpaths, getVectorSubpaths} from '../vector';
 
 function getStrokeMargin(stroke) {
   if (!stroke) return 0;
@@ -16,7 +12,7 @@ function getStrokeMargin(stroke) {
 }
 
 function getFrame(layer, context) {
-  return getEditablePathBounds(context, getVectorSubpaths(layer, context));
+  return getCachedPathBounds(getVectorSubpaths(layer, context));
 }
 
 export const vectorLayerType = {

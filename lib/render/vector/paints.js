@@ -12,7 +12,7 @@ import {
   runInScope,
   toSkiaMatrix,
 } from '../skia';
-import {createEditablePath} from './path-cache';
+import {getCachedSkiaPath} from './path-cache';
 
 const TILE_MODES = {
   pad: TileMode.Clamp,
@@ -123,9 +123,9 @@ export function createStrokePaint(context, scope, stroke) {
   return paint;
 }
 
-function drawStroke(canvas, context, scope, {path, stroke, alignment}) {
+function drawStroke(canvas, path, {paint, alignment}) {
   if (alignment === 'center') {
-    canvas.drawPath(path, createStrokePaint(context, scope, stroke));
+    canvas.drawPath(path, paint);
     return;
   }
   canvas.save();
@@ -134,11 +134,21 @@ function drawStroke(canvas, context, scope, {path, stroke, alignment}) {
     alignment === 'inside' ? ClipOp.Intersect : ClipOp.Difference,
     true,
   );
-  canvas.drawPath(
-    path,
-    createStrokePaint(context, scope, {...stroke, width: 2 * stroke.width}),
-  );
+  canvas.drawPath(path, paint);
   canvas.restore();
+}
+
+/** An inside or outside stroke is drawn at twice its width, and clipped. */
+function getStrokeOptions(context, scope, stroke, subpaths) {
+  const alignment = getStrokeAlignment(stroke, subpaths);
+  return {
+    alignment,
+    paint: createStrokePaint(
+      context,
+      scope,
+      alignment === 'center' ? stroke : {...stroke, width: 2 * stroke.width},
+    ),
+  };
 }
 
 /** Draws `subpaths` in a VectorStyle. */
@@ -149,17 +159,16 @@ export function drawSubpaths(
   {fill, stroke, fillRule},
 ) {
   runInScope((scope) => {
-    const path = scope.add(createEditablePath(context, subpaths, fillRule));
+    const fillPaint = fill && createFillPaint(context, scope, fill);
     // Skia would draw a width of 0 as a hairline.
-    const strokeOptions = stroke?.width > 0 && {
-      path,
-      stroke,
-      alignment: getStrokeAlignment(stroke, subpaths),
-    };
+    const strokeOptions =
+      stroke?.width > 0 && getStrokeOptions(context, scope, stroke, subpaths);
+    // The path comes after the paints, because a pattern takes paths from the same cache.
+    const path = getCachedSkiaPath(context, scope, {subpaths, fillRule});
     if (strokeOptions && stroke.isBehindFill)
-      drawStroke(canvas, context, scope, strokeOptions);
-    if (fill) canvas.drawPath(path, createFillPaint(context, scope, fill));
+      drawStroke(canvas, path, strokeOptions);
+    if (fillPaint) canvas.drawPath(path, fillPaint);
     if (strokeOptions && !stroke.isBehindFill)
-      drawStroke(canvas, context, scope, strokeOptions);
+      drawStroke(canvas, path, strokeOptions);
   });
 }

@@ -1,89 +1,53 @@
 import {LRUCache} from 'lru-cache';
 
-import {countNodes, getSubpathsBounds, uniteBounds} from '../../geometry';
-import {addSubpath, buildSkiaPath, createSkiaPath} from '../skia';
+import {getPathChunks} from '../../geometry';
+import {buildSkiaPath, createSkiaPath} from '../skia';
 
-// A long subpath is cached in chunks, so that moving a node rebuilds only the chunk that holds it.
-const CHUNK_SEGMENT_COUNT = 192;
-const MIN_CACHED_NODE_COUNT = 2 * CHUNK_SEGMENT_COUNT;
 const MAX_CHUNK_COUNT = 4096;
 
-function createChunkCache() {
-  const chunks = new LRUCache({
-    max: MAX_CHUNK_COUNT,
-    dispose: ({path}) => path?.dispose(),
-  });
-  return {chunks, dispose: () => chunks.clear()};
-}
-
-function isChunkCurrent(chunk, nodes, start, end) {
-  const chunkNodes = chunk.subpath.nodes;
-  if (
-    chunkNodes.length !== end - start + 1 ||
-    chunkNodes[end - start] !== nodes[end % nodes.length]
-  )
-    return false;
-  for (let index = start; index < end; index += 1) {
-    if (chunkNodes[index - start] !== nodes[index]) return false;
-  }
-  return true;
-}
-
-/** Calls `visit({subpath, bounds, path}, isFirst)`. A chunk is valid only during that call. */
-function forEachChunk(context, {isClosed, nodes}, visit) {
-  const {chunks} = context.getResource(createChunkCache);
-  const segmentCount = isClosed ? nodes.length : nodes.length - 1;
-  for (let start = 0; start < segmentCount; start += CHUNK_SEGMENT_COUNT) {
-    const end = Math.min(segmentCount, start + CHUNK_SEGMENT_COUNT);
-    let chunk = chunks.get(nodes[start]);
-    if (!chunk || !isChunkCurrent(chunk, nodes, start, end)) {
-      const subpath = {
-        isClosed: false,
-        nodes: [...nodes.slice(start, end), nodes[end % nodes.length]],
-      };
-      chunk = {subpath, bounds: getSubpathsBounds([subpath]), path: null};
-      chunks.set(nodes[start], chunk);
-    }
-    visit(chunk, start === 0);
-  }
-}
-
-function isLongPath(subpaths) {
-  return countNodes(subpaths) >= MIN_CACHED_NODE_COUNT;
-}
-
-/** Like createSkiaPath, for a path that is drawn again after small edits. The caller owns the result. */
-export function createEditablePath(context, subpaths, fillRule) {
-  const {Skia} = context;
-  if (!isLongPath(subpaths)) return createSkiaPath(Skia, subpaths, fillRule);
-  return buildSkiaPath(Skia, fillRule, (builder) =>
-    subpaths.forEach((subpath) => {
-      if (subpath.nodes.length < 3) {
-        addSubpath(builder, subpath);
-        return;
-      }
-      forEachChunk(context, subpath, (chunk, isFirst) => {
-        chunk.path ??= createSkiaPath(Skia, [chunk.subpath]);
-        builder.addPath(chunk.path, undefined, !isFirst);
-      });
-      if (subpath.isClosed) builder.close();
+/** A context resource. `latest` serves the overlay, which draws the edited path again in the same frame. */
+function createPathCache() {
+  const cache = {
+    chunkPaths: new LRUCache({
+      max: MAX_CHUNK_COUNT,
+      dispose: (path) => path.dispose(),
     }),
-  );
+    latest: null,
+    dispose() {
+      cache.chunkPaths.clear();
+      cache.latest?.path.dispose();
+    },
+  };
+  return cache;
 }
 
-const boundsBySubpaths = new WeakMap();
-
-/** Like getSubpathsBounds, for a path that is measured again after small edits. */
-export function getEditablePathBounds(context, subpaths) {
-  if (!isLongPath(subpaths)) return getSubpathsBounds(subpaths);
-  if (!boundsBySubpaths.has(subpaths)) {
-    let bounds = null;
-    subpaths.forEach((subpath) =>
-      forEachChunk(context, subpath, (chunk) => {
-        bounds = uniteBounds(bounds, chunk.bounds);
+/**
+ * Like createSkiaPath, for a path that is drawn again after small edits. The result is valid until
+ * the next call or the end of `scope`.
+ */
+export function getCachedSkiaPath(context, scope, {subpaths, fillRule}) {
+  const {Skia} = context;
+  const entries = getPathChunks(subpaths);
+  if (!entries) return scope.add(createSkiaPath(Skia, subpaths, fillRule));
+  const cache = context.getResource(createPathCache);
+  if (
+    cache.latest?.subpaths !== subpaths ||
+    cache.latest.fillRule !== fillRule
+  ) {
+    const path = buildSkiaPath(Skia, fillRule, (builder) =>
+      entries.forEach(({chunk, continuesSubpath, closesSubpath}) => {
+        if (!cache.chunkPaths.has(chunk))
+          cache.chunkPaths.set(chunk, createSkiaPath(Skia, chunk.subpaths));
+        builder.addPath(
+          cache.chunkPaths.get(chunk),
+          undefined,
+          continuesSubpath,
+        );
+        if (closesSubpath) builder.close();
       }),
     );
-    boundsBySubpaths.set(subpaths, bounds);
+    cache.latest?.path.dispose();
+    cache.latest = {subpaths, fillRule, path};
   }
-  return boundsBySubpaths.get(subpaths);
+  return cache.latest.path;
 }

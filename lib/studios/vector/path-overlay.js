@@ -4,8 +4,8 @@ import {getDistance, getMatrixScale, transformPoint} from '../../geometry';
 import {
   PointMode,
   StrokeCap,
-  createEditablePath,
   createPaint,
+  getCachedSkiaPath,
   runInScope,
   toSkiaMatrix,
 } from '../../render';
@@ -18,12 +18,17 @@ const OUTLINE_WIDTH = 1.5;
 const NODE_MARKER_SIZE = 12;
 const CONTROL_HANDLE_RADIUS = 4.5;
 
-export function drawPathOutline(canvas, {editor, Skia}, subpaths, matrix) {
+export function drawPathOutline(
+  canvas,
+  {editor, Skia},
+  {subpaths, fillRule},
+  matrix,
+) {
   runInScope((scope) => {
     canvas.save();
     canvas.concat(toSkiaMatrix(matrix));
     canvas.drawPath(
-      scope.add(createEditablePath(editor.context, subpaths)),
+      getCachedSkiaPath(editor.context, scope, {subpaths, fillRule}),
       scope.add(
         createPaint(Skia, {
           color: CANVAS_COLORS.selection,

@@ -23,15 +23,16 @@ export function createElement(name, attributes = {}, content = []) {
 
 /** Adds `attributes` to an element, or to a group around it if the element already has one of `conflictingNames`. */
 export function addAttributes(element, attributes, conflictingNames = []) {
-  const entries = Object.entries(attributes).filter(
-    ([, value]) => value !== null,
+  const names = Object.keys(attributes).filter(
+    (name) => attributes[name] !== null,
   );
-  const hasConflict =
-    entries.length > 0 &&
-    [...conflictingNames, ...entries.map(([name]) => name)].some(
-      (name) => element.attributes[name],
-    );
-  const addedAttributes = Object.fromEntries(entries);
+  if (names.length === 0) return element;
+  const hasConflict = names
+    .concat(conflictingNames)
+    .some((name) => element.attributes[name]);
+  const addedAttributes = Object.fromEntries(
+    names.map((name) => [name, attributes[name]]),
+  );
   return hasConflict
     ? createElement('g', addedAttributes, [element])
     : {...element, attributes: {...addedAttributes, ...element.attributes}};

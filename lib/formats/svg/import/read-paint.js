@@ -19,6 +19,18 @@ function fadeColor(color, opacity) {
   return opacity === 1 ? color : {...color, alpha: color.alpha * opacity};
 }
 
+/** An importer resource: colors by their text. */
+function createColorCache() {
+  return new Map();
+}
+
+function readColor(text, {importer, style}) {
+  const colors = importer.resources.getResource(createColorCache);
+  const key = style.color ? `${text} ${style.color}` : text;
+  if (!colors.has(key)) colors.set(key, parseCssColor(text, style));
+  return colors.get(key);
+}
+
 function readStops(element, source, opacity) {
   let offset = 0;
   return findChildren(element, 'stop').map((stop) => {
@@ -121,6 +133,6 @@ export function* readPaint(property, scope, node) {
       : paint;
   }
   const color =
-    parseCssColor(value, style) ?? parseCssColor(DEFAULT_PAINTS[property]);
+    readColor(value, scope) ?? parseCssColor(DEFAULT_PAINTS[property]);
   return color && createSolidPaint(fadeColor(color, opacity));
 }

@@ -72,6 +72,7 @@ export function parseCssLength(
 
 /** Resolves a length in an ImportScope. `dimension` is 'width', 'height' or 'diagonal'. */
 export function resolveLength(text, {viewport, style}, dimension) {
+  if (text === undefined) return undefined;
   const percentBase =
     viewport[dimension] ??
     Math.hypot(viewport.width, viewport.height) / Math.SQRT2;
@@ -90,6 +91,7 @@ export function resolveRect(attributes, scope) {
 
 /** Parses a number or percentage, clamped between 0 and 1. */
 export function parseRatio(text, defaultValue = 1) {
+  if (text === undefined) return defaultValue;
   return clampNumber(parseCssLength(text, 1) ?? defaultValue, 0, 1);
 }
 

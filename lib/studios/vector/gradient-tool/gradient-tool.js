@@ -223,7 +223,7 @@ export function createGradientTool(editor) {
       drawPathOutline(
         canvas,
         view,
-        target.subpaths,
+        target,
         multiplyMatrices(view.matrix, target.matrix),
       );
       drawGradientHandles(canvas, view, target);

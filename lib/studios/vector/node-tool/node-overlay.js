@@ -47,7 +47,12 @@ export function createNodeOverlay(editor) {
     const matrix = multiplyMatrices(view.matrix, path.matrix);
     const getNodes = (references) =>
       references.map((reference) => getNode(subpaths, reference));
-    drawPathOutline(canvas, view, subpaths, matrix);
+    drawPathOutline(
+      canvas,
+      view,
+      {subpaths, fillRule: path.layer.params.fillRule},
+      matrix,
+    );
     if (path.layer.params.kind === 'boolean') return;
     const references = getSelectedReferences(editor, {...path, subpaths});
     drawControlHandles(

@@ -186,7 +186,7 @@ export function createPenTool(editor) {
         ? subpath.nodes.slice(0, 1)
         : subpath.nodes.slice(-1);
       press?.snapper.drawOverlay(canvas, view);
-      drawPathOutline(canvas, view, path.subpaths, matrix);
+      drawPathOutline(canvas, view, path, matrix);
       drawControlHandles(canvas, view, activeNodes, matrix);
       drawNodeMarkers(
         canvas,
