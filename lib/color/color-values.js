@@ -1,5 +1,7 @@
 import tinycolor from 'tinycolor2';
 
+import {clampNumber} from '../geometry';
+
 /**
  * Components and alpha are in the range 0 to 1. Gray 0 is black, and CMYK 0 is no ink.
  * @typedef {{space: 'rgb' | 'cmyk' | 'gray', components: number[], alpha: number}} ProcessColor
@@ -33,12 +35,14 @@ export function parseColor(text) {
   return createColor('rgb', [r / 255, g / 255, b / 255], a);
 }
 
-export function formatHexColor({components: [red, green, blue]}) {
-  return tinycolor({
-    r: Math.round(red * 255),
-    g: Math.round(green * 255),
-    b: Math.round(blue * 255),
-  }).toHexString();
+function formatHexComponent(component) {
+  return Math.round(255 * clampNumber(component, 0, 1))
+    .toString(16)
+    .padStart(2, '0');
+}
+
+export function formatHexColor({components}) {
+  return `#${components.map(formatHexComponent).join('')}`;
 }
 
 /** Returns the process color of `color`, with the tint of a swatch reference applied. */

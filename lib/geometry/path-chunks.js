@@ -14,7 +14,8 @@ const CHUNK_NODE_COUNT = 160;
 const chunksByFirstItem = new WeakMap();
 const chunkListsBySubpaths = new WeakMap();
 
-// This runs for every node in every frame of a drag, where a callback per item is too slow.
+// The indexed loops here run for every node in every frame of a drag, where callbacks are too slow.
+
 function hasSameItems(chunk, items) {
   const chunkItems = chunk.items;
   for (let index = items.length - 1; index >= 0; index -= 1) {
@@ -97,7 +98,13 @@ export function findNodesInBounds(subpaths, bounds) {
   const candidates = getPathChunks(subpaths)
     ?.filter(({chunk}) => chunk.bounds && hasOverlap(chunk.bounds, bounds))
     .flatMap(({chunk}) => chunk.subpaths);
-  return (candidates ?? subpaths).flatMap(({nodes}) =>
-    nodes.filter(({x, y}) => x >= minX && x <= maxX && y >= minY && y <= maxY),
-  );
+  const foundNodes = [];
+  (candidates ?? subpaths).forEach(({nodes}) => {
+    for (let index = 0; index < nodes.length; index += 1) {
+      const node = nodes[index];
+      if (node.x >= minX && node.x <= maxX && node.y >= minY && node.y <= maxY)
+        foundNodes.push(node);
+    }
+  });
+  return foundNodes;
 }

@@ -46,9 +46,11 @@ export function serializeElement({name, attributes, content}, indent = '') {
   return `${indent}${formatXmlElement(name, attributes, markup)}\n`;
 }
 
-/** Keeps 7 significant digits, which is the precision that renderers work in. */
+/** Keeps 5 decimals, or 6 significant digits of a value below 1. */
 export function formatNumber(value) {
-  return Math.abs(value) < 1e-9 ? 0 : Number(value.toPrecision(7));
+  const magnitude = Math.abs(value);
+  if (magnitude >= 1) return Math.round(value * 1e5) / 1e5;
+  return magnitude < 1e-9 ? 0 : Number(value.toPrecision(6));
 }
 
 /** Returns null for the default value, which omits the attribute. */
@@ -74,8 +76,11 @@ export function formatRect(bounds) {
   );
 }
 
+function formatPoint({x, y}) {
+  return `${formatNumber(x)} ${formatNumber(y)}`;
+}
+
 export function formatPathData(subpaths) {
-  const formatPoint = ({x, y}) => `${formatNumber(x)} ${formatNumber(y)}`;
   const commands = [];
   subpaths.forEach((subpath) => {
     const {nodes, isClosed} = subpath;

@@ -1,5 +1,7 @@
+import {getEditableLayerIds} from '../../../editor';
 import {getSelectedVectorLayers} from '../vector-style';
-
+import ConvertStrokesDialog from './ConvertStrokesDialog';
+import {hasBrushStrokes} from './convert-strokes';
 import {
   convertToCurves,
   expandStrokes,
@@ -27,13 +29,18 @@ export function getConversionActions(editor) {
   const shapeLayers = layers.filter(({params}) => params.kind !== 'path');
   const strokedLayers = layers.filter(({params}) => params.stroke?.width > 0);
   const openLayers = layers.filter(hasOpenSubpath);
-
+  const sketchLayer = getEditableLayerIds(editor)
+    .map((id) => editor.getDocument().layers.get(id))
+    .find(hasBrushStrokes);
   return [
     {
       label: 'Convert to curves',
       icon: 'vector-curve',
-      disabled: shapeLayers.length === 0,
-      onPress: () => convertToCurves(editor, shapeLayers),
+      disabled: shapeLayers.length === 0 && !sketchLayer,
+      onPress: () =>
+        shapeLayers.length > 0
+          ? convertToCurves(editor, shapeLayers)
+          : editor.openDialog(ConvertStrokesDialog, {layer: sketchLayer}),
     },
     {
       label: 'Expand stroke',

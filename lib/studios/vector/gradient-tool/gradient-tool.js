@@ -8,15 +8,16 @@ import {
   createNodeSnapper,
   drawHandles,
   drawPolyline,
+  drawSelectionBox,
   findHandleAt,
   findLayerAt,
+  getSelectionBox,
 } from '../../../editor';
 import {
   clampNumber,
   getDistance,
   getOffset,
   interpolatePoint,
-  multiplyMatrices,
   transformPoint,
 } from '../../../geometry';
 import {createPaint} from '../../../render';
@@ -29,7 +30,6 @@ import {
   setGradientAxis,
   updateStop,
 } from '../gradients';
-import {drawPathOutline} from '../path-overlay';
 import {
   convertStylePaint,
   getPaintFields,
@@ -220,12 +220,8 @@ export function createGradientTool(editor) {
     drawOverlay(canvas, view) {
       const target = getGradientTarget(editor);
       if (!target) return;
-      drawPathOutline(
-        canvas,
-        view,
-        target,
-        multiplyMatrices(view.matrix, target.matrix),
-      );
+      const box = getSelectionBox(editor);
+      if (box) drawSelectionBox(canvas, view, box, {showsHandles: false});
       drawGradientHandles(canvas, view, target);
     },
   });

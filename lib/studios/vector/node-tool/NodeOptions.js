@@ -1,11 +1,6 @@
 import {useStore} from 'zustand';
 
-import {
-  IconButton,
-  Label,
-  MenuButton,
-  SegmentedControl,
-} from '../../../components';
+import {IconButton, Label, MenuButton, Select} from '../../../components';
 import {
   DrawingToggle,
   SnappingToggle,
@@ -30,6 +25,10 @@ const NODE_TYPE_OPTIONS = [
   {value: 'symmetric', label: 'Symmetric'},
 ];
 
+const styles = {
+  type: {minWidth: 116},
+};
+
 export default function NodeOptions() {
   const editor = useEditor();
   const store = editor.getResource(createNodeSelectionStore);
@@ -49,14 +48,15 @@ export default function NodeOptions() {
   ];
   return (
     <>
-      <SegmentedControl
+      <Select
+        label="Node type"
         value={types.length === 1 ? types[0] : null}
-        options={NODE_TYPE_OPTIONS}
-        onChange={(type) =>
-          types.length > 0
-            ? setSelectedNodeType(editor, type)
-            : editor.showMessage('Tap a node first.')
-        }
+        options={NODE_TYPE_OPTIONS.map((option) => ({
+          ...option,
+          disabled: types.length === 0,
+        }))}
+        onChange={(type) => setSelectedNodeType(editor, type)}
+        style={styles.type}
       />
       <MenuButton
         icon="dots-horizontal"
