@@ -3,7 +3,7 @@ import {
   createAiResultLayers,
   createAiResultRecipes,
 } from '../../document';
-import {CanvasRenderer, RenderContext, clipToBounds} from '../../render';
+import {CanvasRenderer, RenderContext, TRANSPARENT, clipToBounds} from '../../render';
 
 /**
  * Shows the document with an AiResult applied, to the right of a divider. It has a renderer of its
@@ -101,7 +101,8 @@ export class Comparison {
       maxX: width,
       maxY: height,
     });
-    canvas.drawPicture(picture);
+    canvas.clear(TRANSPARENT);
+canvas.drawPicture(picture);
     canvas.restoreToCount(saveCount);
     picture.dispose();
   }
