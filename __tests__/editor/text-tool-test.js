@@ -32,7 +32,7 @@ import {
 import {cutText, pasteText} from '../../lib/editor/text/text-clipboard';
 import {setCharacterFormat} from '../../lib/editor/text/text-selection';
 import {createTranslation} from '../../lib/geometry';
-import {getTextEngine} from '../../lib/render';
+import {getTextEngine, getTextLayouts} from '../../lib/render';
 import {createRange, runTask} from '../../lib/runtime';
 import {getGlyphRuns} from '../../lib/text';
 import {
@@ -45,8 +45,10 @@ import {
   dragPointer,
   getMessage,
   openTestEditor,
+  readCanvas,
   selectTool,
 } from '../support/editor';
+import {getMaxDifference} from '../support/pixels';
 import {createTextDocument} from '../support/text';
 
 // Text of this size is not enlarged for editing. A character is 12 px wide, and a line 24 px high.
@@ -204,6 +206,32 @@ describe('the Text tool', () => {
     getTextSession(editor).handleInput({text: 'secon'});
 
     expect(readTexts(editor)).toEqual(['first\nsecon']);
+  });
+
+  it('leaves the same pixels after each key as a fresh canvas has', async () => {
+    const editor = await openStoryEditor(
+      ['one two', 'three', 'four five six', 'seven'],
+      [{height: 36}, {transform: createTranslation(100, 0)}],
+    );
+    editTextLayer(editor, 'frame0', {x: 0, y: 16});
+    await getTextSession(editor).revealPromise;
+    const {matrix} = editor.viewport;
+
+    for (const text of ['', 'W', 'g words ', '\n', 'j']) {
+      typeText(editor, text);
+      await getTextLayouts(editor.context).waitUntilChecked();
+      await editor.renderer.waitUntilIdle();
+    }
+
+    const freshEditor = await openTestEditor(editor.getDocument());
+    freshEditor.viewport.setMatrix(matrix);
+    editor.viewport.setMatrix(matrix);
+    expect(
+      getMaxDifference(
+        (await readCanvas(editor)).pixels,
+        (await readCanvas(freshEditor)).pixels,
+      ),
+    ).toBeLessThanOrEqual(1);
   });
 
   it('follows the caret into the next frame', async () => {

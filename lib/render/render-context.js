@@ -181,8 +181,11 @@ export class RenderContext {
     });
   }
 
-  /** Redraws layers whose appearance changed although their records did not, as on text reflow. */
-  invalidateLayers(ids) {
+  /**
+   * Redraws layers whose appearance changed although their records did not, as on text reflow.
+   * `changedBounds`, in layer coordinates, limits what is redrawn.
+   */
+  invalidateLayers(ids, changedBounds = null) {
     const layerIds = new Set(
       [...ids].filter((id) => this.document.layers.has(id)),
     );
@@ -190,7 +193,9 @@ export class RenderContext {
     this.discardDerivedData(layerIds);
     layerIds.forEach((id) => {
       this.pictureCache.delete(id);
-      regions.addLayer(this.document.layers.get(id));
+      const layer = this.document.layers.get(id);
+      if (changedBounds) regions.addLocalBounds(layer, changedBounds);
+      else regions.addLayer(layer);
     });
     this.emitInvalidation({
       layerIds,

@@ -46,6 +46,28 @@ function getOverhang(lines) {
   return overhang;
 }
 
+/** Returns the bounds of the lines that differ between two FrameLayouts of a frame, or null if none does. */
+export function getChangedLineBounds(first, second) {
+  function findOwnLines({lines}, otherLayout) {
+    const baselines = new Map(
+      otherLayout.lines.map(({pieces, baseline}) => [pieces, baseline]),
+    );
+    return lines.filter(
+      ({pieces, baseline}) => baselines.get(pieces) !== baseline,
+    );
+  }
+  const lines = [
+    ...findOwnLines(first, second),
+    ...findOwnLines(second, first),
+  ];
+  return lines.length > 0
+    ? expandBounds(
+        lines.map(getLineBox).reduce(uniteBounds),
+        getOverhang(lines),
+      )
+    : null;
+}
+
 function getVerticalShift(geometry, column, lines) {
   if (lines.length === 0) return 0;
   const {baseline} = lines[lines.length - 1];

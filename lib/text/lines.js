@@ -90,15 +90,7 @@ function getWordSpacing({alignment}, pieces, {spaceCount}, freeWidth) {
   return isStretched && spaceCount > 0 ? freeWidth / spaceCount : 0;
 }
 
-/**
- * Sets the text from `start`, a PiecePosition with its `offset`, into `span` of `column`. Both have
- * `minX` and `maxX`. Returns `{line, end}`, or null if an obstacle leaves no room for a word.
- */
-export function composeLine(
-  shaped,
-  start,
-  {column, span, baseline, markerPieces},
-) {
+function createLine(shaped, start, {column, span, baseline, markerPieces}) {
   const {format, isRtl, paragraph} = shaped;
   const isFirstLine = start.pieceIndex === 0 && start.glyphIndex === 0;
   const marker =
@@ -166,6 +158,30 @@ export function composeLine(
       offset: endOffset,
     },
   };
+}
+
+/**
+ * Sets the text from `start`, a PiecePosition with its `offset`, into `span` of `column`. Both have
+ * `minX` and `maxX`. Returns `{line, end}`, or null if an obstacle leaves no room for a word.
+ */
+export function composeLine(shaped, start, options) {
+  const {column, span, baseline, markerPieces} = options;
+  if (span !== column || markerPieces)
+    return createLine(shaped, start, options);
+  // Most lines of a reflowed story only move, so each is broken again only for another column.
+  const key = `${start.pieceIndex}/${start.glyphIndex}`;
+  const cached = shaped.composedLines.get(key);
+  const cachedSpan = cached?.line.span;
+  if (
+    cachedSpan?.minX === span.minX &&
+    cachedSpan.maxX === span.maxX &&
+    cachedSpan.isPoint === span.isPoint
+  ) {
+    return {line: {...cached.line, baseline}, end: cached.end};
+  }
+  const result = createLine(shaped, start, options);
+  shaped.composedLines.set(key, result);
+  return result;
 }
 
 /** Returns `{piece, x, width, offset, level, isHanging}` for each piece of a line, left to right. */

@@ -1,4 +1,9 @@
-import {getAncestorIds, getParagraphs, locatePage} from '../document';
+import {
+  getAncestorIds,
+  getParagraphs,
+  getSubtreeIds,
+  locatePage,
+} from '../document';
 import {areArraysEqual} from '../runtime';
 import {STORY_START} from './column-flow';
 import {listFontFaces} from './fonts/font-faces';
@@ -131,15 +136,24 @@ export class TextEngine {
   /** Returns the same object as long as the geometry of the frame is equal. */
   getGeometry(key, layer, {pageIndex, isLastFrame}) {
     const {document, getLayerOutline} = this;
+    const cached = this.geometries.get(key);
+    const isCached = cached?.geometry.isLastFrame === isLastFrame;
+    if (isCached && cached.layers === document.layers) return cached.geometry;
+
     const location = locatePage(document, layer.pageId);
     const wrapLayers = this.findFrameWrapLayers(layer, location.spread);
     const source = wrapLayers.length > 0 || layer.parentId ? document : layer;
-    const cached = this.geometries.get(key);
-    if (
-      cached?.source === source &&
-      cached.geometry.isLastFrame === isLastFrame
-    )
+    // Typing changes no layer, so it changes a geometry only through the outline of other text.
+    const wrapsAroundText = wrapLayers.some(({id}) =>
+      getSubtreeIds(document, id).some(
+        (innerId) => document.layers.get(innerId).type === 'text',
+      ),
+    );
+    const layers = wrapsAroundText ? null : document.layers;
+    if (isCached && cached.source === source) {
+      cached.layers = layers;
       return cached.geometry;
+    }
 
     const created = createFrameGeometry(document, layer, {
       pageIndex: pageIndex ?? location.pageIndex,
@@ -152,7 +166,7 @@ export class TextEngine {
       previous && JSON.stringify(previous) === JSON.stringify(created)
         ? previous
         : created;
-    this.geometries.set(key, {source, geometry});
+    this.geometries.set(key, {source, layers, geometry});
     return geometry;
   }
 

@@ -12,7 +12,7 @@ import {createRunStyle} from './run-style';
 
 /**
  * A paragraph as pieces, before line breaking.
- * @typedef {{paragraph: object, format: object, isRtl: boolean, pieces: Piece[], findHyphens: Function | null}} ShapedParagraph
+ * @typedef {{paragraph: object, format: object, isRtl: boolean, pieces: Piece[], composedLines: Map, findHyphens: Function | null}} ShapedParagraph
  */
 
 const TOKEN_PATTERN = /[^ \t\u2028\ufdd0]+|[^]/g;
@@ -152,6 +152,7 @@ export class Typesetter {
       format,
       isRtl,
       pieces,
+      composedLines: new Map(),
       findHyphens: yield* loadHyphenator(format.hyphenationLanguage),
     };
     if (!paragraph.text.includes(PAGE_NUMBER_FIELD))

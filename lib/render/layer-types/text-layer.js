@@ -8,8 +8,9 @@ import {
   uniteBounds,
 } from '../../geometry';
 import {runTask} from '../../runtime';
-import {getGlyphRuns} from '../../text';
 import {
+  PICTURE_BYTES_PER_LINE,
+  drawFrameLayout,
   drawGlyphRuns,
   getImportedRunsBounds,
   getTextLayouts,
@@ -20,7 +21,6 @@ import {drawTransformedImage} from './image-frame';
 
 const SAMPLED_PARAGRAPH_COUNT = 4;
 const MIN_OVERHANG_INCHES = 0.25;
-const PICTURE_BYTES_PER_LINE = 1024;
 
 function getFallbackBounds({params}, {document}) {
   const {width, height} = document.assets.get(params.fallbackAssetId);
@@ -103,7 +103,7 @@ function* loadPicture(layer, {context, pageIndex}) {
         dependencies: [layout],
         byteSize: PICTURE_BYTES_PER_LINE * (layout.lines.length + 1),
       },
-      (canvas) => drawGlyphRuns(canvas, getGlyphRuns(layout), context),
+      (canvas) => drawFrameLayout(canvas, layout, context),
     )
   );
 }

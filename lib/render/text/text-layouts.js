@@ -3,6 +3,7 @@ import {
   getChangedLayerIds,
   getChildIds,
   isImageFrame,
+  isLinkableFrame,
 } from '../../document';
 import {
   createPolygonSubpath,
@@ -10,7 +11,7 @@ import {
   transformSubpaths,
 } from '../../geometry';
 import {CancellationError, runTask} from '../../runtime';
-import {TextEngine} from '../../text';
+import {TextEngine, getChangedLineBounds} from '../../text';
 import {getVectorSubpaths} from '../vector';
 
 // The longest that drawing a frame or an overlay waits for layout.
@@ -55,6 +56,8 @@ class TextLayouts {
     });
     /** Frame id to the FrameLayout that cached pixels and bounds show, or null if none was ready. */
     this.shownLayouts = new Map();
+    /** The frames of which a later layout was drawn too. */
+    this.mixedFrameIds = new Set();
     this.uncheckedStoryIds = new Set();
     this.checkPromise = null;
     this.checkSignal = {aborted: false};
@@ -90,6 +93,35 @@ class TextLayouts {
   /** Records that cached pixels or bounds depend on `layout`. */
   trackLayout(frameId, layout) {
     if (!this.shownLayouts.has(frameId)) this.shownLayouts.set(frameId, layout);
+    else if (this.shownLayouts.get(frameId) !== layout)
+      this.mixedFrameIds.add(frameId);
+  }
+
+  /** Redraws a frame that was reflowed to `layout`. Of a plain frame, only the changed lines are redrawn. */
+  invalidateFrame(frameId, layout) {
+    const layer = this.context.document.layers.get(frameId);
+    const shownLayout =
+      !this.mixedFrameIds.has(frameId) && this.shownLayouts.get(frameId);
+    const isPlain =
+      shownLayout &&
+      layout &&
+      isLinkableFrame(layer) &&
+      !layer.maskSettings &&
+      layer.effects.length === 0;
+    const keepsLines =
+      isPlain &&
+      [0, -1].some(
+        (index) =>
+          shownLayout.lines.at(index)?.pieces ===
+          layout.lines.at(index)?.pieces,
+      );
+    const changedBounds = keepsLines
+      ? getChangedLineBounds(shownLayout, layout)
+      : null;
+    this.context.invalidateLayers([frameId], changedBounds);
+    if (changedBounds) this.shownLayouts.set(frameId, layout);
+    else this.shownLayouts.delete(frameId);
+    this.mixedFrameIds.delete(frameId);
   }
 
   /** Returns the current FrameLayout. If it is not ready, returns null and redraws the frame later. */
@@ -167,10 +199,8 @@ class TextLayouts {
       const frameIds = context.document.stories.get(storyId)?.frameIds ?? [];
       for (const frameId of frameIds.filter((id) => shownLayouts.has(id))) {
         const layout = yield* engine.layOutFrame(frameId);
-        if (layout !== shownLayouts.get(frameId)) {
-          context.invalidateLayers([frameId]);
-          shownLayouts.delete(frameId);
-        }
+        if (layout !== shownLayouts.get(frameId))
+          this.invalidateFrame(frameId, layout);
       }
       this.uncheckedStoryIds.delete(storyId);
     }
