@@ -18,6 +18,6 @@ runCheck(async () => {
     pathData: formatPathData(payload.subpaths),
     nearestNodeIndex: findNearestSegment(payload.subpaths, {x: 49, y: 10}, 20)
       .nodeIndex,
-    simplifiedNodeCount: simplifySubpath(payload.subpaths[0], 1).nodes.length,
+    simplifiedNodeCount: simplifySubpath(payload.subpaths[0], 3).nodes.length,
   };
 });

@@ -51,8 +51,9 @@ export function runOnHermes(name, inputFiles = {}) {
     bundlePath,
     `globalThis.inputFiles = ${JSON.stringify(encodedFiles)};\n${readFileSync(bundlePath, 'utf8')}`,
   );
+  // Optimizing a bundle of several megabytes takes a minute.
   const {result, error} = JSON.parse(
-    execFileSync(HERMES_PATH, ['-w', bundlePath], {
+    execFileSync(HERMES_PATH, ['-w', '-O0', bundlePath], {
       encoding: 'utf8',
       timeout: 120000,
     }),
