@@ -8,15 +8,20 @@ const styles = {
     borderRadius: CORNER_RADIUS,
     boxShadow: FLOATING_SHADOW,
   },
+  wide: {width: 330},
 };
 
 /** A ToolbarSlider that floats over the canvas. */
-export default function FloatingSlider(props) {
+export default function FloatingSlider({isWide = false, ...props}) {
   const colors = useColors();
   return (
     <ToolbarSlider
       {...props}
-      style={[styles.slider, {backgroundColor: colors.bar}]}
+      style={[
+        styles.slider,
+        isWide && styles.wide,
+        {backgroundColor: colors.bar},
+      ]}
     />
   );
 }

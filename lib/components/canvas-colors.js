@@ -8,5 +8,14 @@ export const CANVAS_COLORS = {
   baselineGrid: '#70c1b3',
   frameEdge: '#8a9ba3b3',
   warning: '#c77700',
+  maskOverlay: '#ff1654',
+  cropShade: '#00000088',
   paper: '#ffffff',
+};
+
+/** The channels of a histogram or curve. */
+export const CHANNEL_COLORS = {
+  red: '#e5484d',
+  green: '#30a46c',
+  blue: '#3e7bfa',
 };

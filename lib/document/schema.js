@@ -76,6 +76,7 @@ export function createDocument({
       spacing: unit === 'px' ? 50 : dpi / (unit === 'mm' ? 2.54 : 2),
     },
     baselineGrid: {isVisible: false, start: 0, spacing: dpi / 5},
+    selection: null,
     importReport: [],
     ...fields,
   };

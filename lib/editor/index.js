@@ -15,6 +15,8 @@ export * from './painting';
 export {default as ColorButton} from './panels/ColorButton';
 export {default as Panel, PanelCloseContext} from './panels/Panel';
 export * from './panels/run-with-progress';
+export {default as GradientStops} from './properties/GradientStops';
+export * from './properties/gradient-stops';
 export {default as PropertiesPanel} from './properties/PropertiesPanel';
 export * from './properties/use-length-scale';
 export * from './selection';

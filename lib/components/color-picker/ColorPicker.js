@@ -202,7 +202,12 @@ export default function ColorPicker({
                   icon="plus"
                   variant="flat"
                   disabled={Boolean(color.swatchId)}
-                  onPress={() => selectColor(onAddSwatch(color))}
+                  onPress={() =>
+                    setState({
+                      ...state,
+                      color: {...onAddSwatch(color), alpha: color.alpha},
+                    })
+                  }
                 />
               </ColorChips>
             </Section>

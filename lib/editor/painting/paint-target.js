@@ -4,11 +4,13 @@ import {
   createPixelLayer,
   getContainerMatrix,
   getLayerMatrix,
+  getPixelSelection,
   insertLayers,
   isLayerLocked,
   isLayerVisible,
+  shareSelectionAsset,
 } from '../../document';
-import {invertMatrix} from '../../geometry';
+import {invertMatrix, multiplyMatrices} from '../../geometry';
 
 /**
  * Where a paint operation goes. `recipes` prepare it, `matrix` maps the spread to its layer, and
@@ -16,15 +18,35 @@ import {invertMatrix} from '../../geometry';
  * @typedef {{layerId: string, matrix: Matrix, recipes: Function[], operationFields: object}} PaintTarget
  */
 
-function createNewLayerTarget(editor) {
-  const layer = createPixelLayer();
-  const position = editor.getInsertionPosition();
+/** Returns a PaintTarget, which the selection limits. `layerMatrix` maps its layer to the spread. */
+export function createPaintTarget(editor, {layer, layerMatrix, recipes = []}) {
+  const matrix = invertMatrix(layerMatrix);
+  const selection = getPixelSelection(
+    editor.getDocument(),
+    editor.getActiveSpread(),
+  );
   return {
     layerId: layer.id,
-    matrix: invertMatrix(getContainerMatrix(editor.getDocument(), position)),
-    recipes: [(draft) => insertLayers(draft, {layers: [layer], position})],
-    operationFields: {},
+    matrix,
+    recipes: selection ? [...recipes, shareSelectionAsset] : recipes,
+    operationFields: {
+      ...(layer.params.isAlphaLocked && {compositeMode: 'sourceAtop'}),
+      ...(selection && {
+        selectionMaskAssetId: selection.asset.id,
+        selectionMaskTransform: multiplyMatrices(matrix, selection.matrix),
+      }),
+    },
   };
+}
+
+function createNewLayerTarget(editor, layerFields) {
+  const layer = createPixelLayer(layerFields);
+  const position = editor.getInsertionPosition();
+  return createPaintTarget(editor, {
+    layer,
+    layerMatrix: getContainerMatrix(editor.getDocument(), position),
+    recipes: [(draft) => insertLayers(draft, {layers: [layer], position})],
+  });
 }
 
 function findPaintProblem(document, layer, operationType) {
@@ -46,7 +68,7 @@ function findPaintProblem(document, layer, operationType) {
  * Returns the PaintTarget of the selected pixel layer or painted mask, or else of a new layer.
  * Returns null, with a message, if an operation of `operationType` is not possible there.
  */
-export function resolvePaintTarget(editor, operationType) {
+export function resolvePaintTarget(editor, operationType, newLayerFields) {
   const document = editor.getDocument();
   const [layer] = editor.getSelectedLayers();
   const problem = findPaintProblem(document, layer, operationType);
@@ -54,15 +76,12 @@ export function resolvePaintTarget(editor, operationType) {
     editor.showMessage(problem);
     return null;
   }
-  if (layer?.type !== 'pixel') return createNewLayerTarget(editor);
-  return {
-    layerId: layer.id,
-    matrix: invertMatrix(getLayerMatrix(document, layer.id)),
-    recipes: [],
-    operationFields: layer.params.isAlphaLocked
-      ? {compositeMode: 'sourceAtop'}
-      : {},
-  };
+  if (layer?.type !== 'pixel')
+    return createNewLayerTarget(editor, newLayerFields);
+  return createPaintTarget(editor, {
+    layer,
+    layerMatrix: getLayerMatrix(document, layer.id),
+  });
 }
 
 /** Like resolvePaintTarget. A new layer exists as a preview, until a commit or cancelPreview. */

@@ -31,15 +31,21 @@ function createOperations(
     ...(color && {color}),
     ...target.operationFields,
   };
-  const copies = mirrors.map((mirror) => ({
-    ...operation,
-    id: createId(),
-    transform: multiplyMatrices(
+  const copies = mirrors.map((mirror) => {
+    const transform = multiplyMatrices(
       target.matrix,
       mirror,
       invertMatrix(target.matrix),
-    ),
-  }));
+    );
+    const copy = {...operation, id: createId(), transform};
+    // The selection stays where it is, and a mirror is its own inverse.
+    if (copy.selectionMaskTransform)
+      copy.selectionMaskTransform = multiplyMatrices(
+        transform,
+        copy.selectionMaskTransform,
+      );
+    return copy;
+  });
   return [operation, ...copies];
 }
 

@@ -20,7 +20,10 @@ function applyTypicalSample(positions, points) {
  * Returns a tool that paints with the StrokeStyle from `getStyle(event)`. Holding still at the end
  * of a stroke makes it a line or an ellipse, and the end of a line then follows the pointer.
  */
-export function createStrokeTool(editor, {action, getStyle}) {
+export function createStrokeTool(
+  editor,
+  {action, getStyle, prepareTarget = preparePaintTarget},
+) {
   let stroke = null;
 
   function convertToShape() {
@@ -87,7 +90,7 @@ export function createStrokeTool(editor, {action, getStyle}) {
   return {
     onPointerDown(event) {
       const style = getStyle(event);
-      const target = preparePaintTarget(editor, style.type);
+      const target = prepareTarget(editor, style.type);
       stroke = target && {
         session: new StrokeSession(editor, {target, style, event}),
         shapeKind: null,

@@ -1,5 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
+import {ImageFormat} from '../../render';
 import {CancellationError} from '../../runtime';
 import {useEditor} from '../editor-context';
 import {createThumbnailQueue} from './thumbnail-queue';
@@ -7,12 +8,12 @@ import {createThumbnailQueue} from './thumbnail-queue';
 const REFRESH_DELAY_MS = 400;
 
 /**
- * Returns the URI of the image from `renderImage(signal)`. It is rendered again after an
+ * Returns the result of the async `render(signal)`, or null at first. It runs again after an
  * Invalidation for which `isAffected` returns true. Both functions must be memoized.
  */
-export function useThumbnail(renderImage, isAffected) {
+export function useRenderedValue(render, isAffected) {
   const editor = useEditor();
-  const [uri, setUri] = useState(null);
+  const [value, setValue] = useState(null);
 
   useEffect(() => {
     let controller;
@@ -25,9 +26,9 @@ export function useThumbnail(renderImage, isAffected) {
       controller = new AbortController();
       editor
         .getResource(createThumbnailQueue)
-        .renderThumbnailUri(renderImage, controller.signal)
+        .enqueueRender(render, controller.signal)
         .then(
-          setUri,
+          setValue,
           (error) => error instanceof CancellationError || console.error(error),
         );
     }
@@ -42,7 +43,23 @@ export function useThumbnail(renderImage, isAffected) {
       unsubscribe();
       cancelRender();
     };
-  }, [editor, renderImage, isAffected]);
+  }, [editor, render, isAffected]);
 
-  return uri;
+  return value;
+}
+
+/** Like useRenderedValue, for the data URI of the image from `renderImage(signal)`. */
+export function useThumbnail(renderImage, isAffected) {
+  const renderUri = useCallback(
+    async (signal) => {
+      const image = await renderImage(signal);
+      const uri =
+        image &&
+        `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`;
+      image?.dispose();
+      return uri;
+    },
+    [renderImage],
+  );
+  return useRenderedValue(renderUri, isAffected);
 }

@@ -1,21 +1,35 @@
+import {createParameter} from './parameters';
 import {SRGB_SOURCE} from './srgb-source';
 
 export const exposure = {
   label: 'Exposure',
   icon: 'plus-minus-box',
   parameters: [
-    {
-      key: 'stops',
-      label: 'Exposure',
+    createParameter('stops', 'Exposure', {
       min: -5,
       max: 5,
       step: 0.01,
-      defaultValue: 0,
       unit: ' EV',
-    },
+    }),
+    createParameter('offset', 'Offset', {min: -0.5, max: 0.5, step: 0.001}),
+    createParameter('gamma', 'Gamma', {
+      min: 0.1,
+      max: 5,
+      step: 0.01,
+      exponent: 2.4,
+      defaultValue: 1,
+    }),
   ],
   source: `${SRGB_SOURCE}
 uniform float gain;
-float3 adjustColor(float3 color) { return encodeSrgb(decodeSrgb(color) * gain); }`,
-  getUniforms: ({stops}) => [2 ** stops],
+uniform float offset;
+uniform float exponent;
+float3 adjustColor(float3 color) {
+  return encodeSrgb(pow(saturate(decodeSrgb(color) * gain + offset), float3(exponent)));
+}`,
+  getUniforms: ({stops, offset = 0, gamma = 1}) => [
+    2 ** stops,
+    offset,
+    1 / gamma,
+  ],
 };

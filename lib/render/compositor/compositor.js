@@ -72,7 +72,7 @@ function* drawItem(pass, target, item) {
   const contentOpacity = opacity * layer.fillOpacity;
   if (getLayerType(layer).applyToBackdrop) {
     const coverage = yield* renderCoverage(pass, target, item, contentOpacity);
-    getLayerType(layer).applyToBackdrop(target, layer, {
+    yield* getLayerType(layer).applyToBackdrop(target, layer, {
       pass,
       coverage,
       matrix: getItemMatrix(item),
@@ -173,7 +173,8 @@ export function drawMaskedContent(pass, canvas, item, bounds) {
   });
 }
 
-function* applyMasks(pass, canvas, item, bounds) {
+/** Multiplies the current layer of `canvas` by the masks of an item. */
+export function* applyMasks(pass, canvas, item, bounds) {
   for (const maskItem of getMaskItems(pass.context.document, item)) {
     yield* applyMask(pass, {canvas, bounds, maskItem}, (contentBounds) =>
       drawContent(pass, canvas, maskItem, contentBounds),

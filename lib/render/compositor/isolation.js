@@ -30,11 +30,11 @@ export function* drawIsolated(pass, {canvas, bounds, readsBackdrop}, draw) {
 }
 
 /** Returns what the task `draw(canvas)` draws as a shader, valid until `target` is disposed. */
-export function* renderShader(pass, target, draw) {
+export function* renderShader(pass, target, draw, filterMode) {
   const sourceTarget = pass.createTarget(target.bounds);
   try {
     yield* draw(sourceTarget.getCanvas());
-    const shader = sourceTarget.takeSnapshot();
+    const shader = sourceTarget.takeSnapshot(filterMode);
     sourceTarget.scope.transferTo(target.scope);
     return shader;
   } finally {

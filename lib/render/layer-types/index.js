@@ -25,7 +25,7 @@ import {vectorLayerType} from './vector-layer';
  * @property {(canvas, layer, context) => void} [record] Draws it for any zoom. The picture is
  *   cached until `params`, `payload` or a descendant changes.
  * @property {(canvas, layer, view: View) => Generator} [draw] A task that draws the visible part.
- * @property {(target, layer, {pass, coverage, matrix}) => void} [applyToBackdrop]
+ * @property {(target, layer, {pass, coverage, matrix}) => Generator} [applyToBackdrop] A task.
  * @property {(layer) => number} [getBackdropMargin] How far applyToBackdrop reads around a pixel.
  * @property {(layer, path, context) => Bounds | null} [getPayloadPatchBounds] What a patch changes.
  * @property {(context, {previousDocument, patches}) => void} [onDocumentChange]

@@ -1,6 +1,8 @@
 import {createBounds, transformBounds} from '../../geometry';
 import {drawStroke, getDabScale, getStrokeBounds} from '../brushes';
 import {drawImageAsset} from '../images';
+import {runInScope} from '../skia';
+import {createFillPaint} from '../vector/paints';
 import {drawTransformed} from '../views';
 
 const PICTURE_BYTES_PER_SAMPLE_BYTE = 6;
@@ -66,6 +68,18 @@ export const OPERATION_TYPES = {
     ...STROKE_SHAPE,
     drawSource: drawOperationImage,
     replacesPixels: true,
+  },
+  clone: {...STROKE_SHAPE, drawSource: drawOperationImage},
+  heal: {...STROKE_SHAPE, drawSource: drawOperationImage},
+  patch: IMAGE_SHAPE,
+  gradient: {
+    getBounds: ({bounds}) => bounds,
+    *drawShape(canvas, {paint}, {context}) {
+      runInScope((scope) =>
+        canvas.drawPaint(createFillPaint(context, scope, paint)),
+      );
+      yield;
+    },
   },
   fill: {
     ...IMAGE_SHAPE,

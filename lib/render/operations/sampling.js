@@ -1,6 +1,7 @@
 import {getLayerMatrix, getSpreadBounds, locatePage} from '../../document';
 import {
   createScale,
+  createTranslation,
   invertMatrix,
   multiplyMatrices,
   roundBoundsOut,
@@ -53,10 +54,10 @@ export function* sampleLayer(context, {layerId, scale, pixelBounds}) {
   }
 }
 
-/** Like sampleLayer, for all layers of its spread. The result is null where nothing is drawn. */
+/** Like sampleLayer, for all layers of its spread, at `offset` from `pixelBounds`. The result is null where nothing is drawn. */
 export function sampleAllLayers(
   context,
-  {layerId, scale, pixelBounds, ...passOptions},
+  {layerId, scale, pixelBounds, offset = {x: 0, y: 0}, ...passOptions},
 ) {
   const {document} = context;
   return renderRegion(context, {
@@ -64,6 +65,7 @@ export function sampleAllLayers(
     spread: locatePage(document, document.layers.get(layerId).pageId).spread,
     matrix: multiplyMatrices(
       createScale(scale),
+      createTranslation(-offset.x, -offset.y),
       invertMatrix(getLayerMatrix(document, layerId)),
     ),
     bounds: pixelBounds,

@@ -65,6 +65,10 @@ export default function Workspace({isActive}) {
           {isTablet && <ContextToolbar isAboveCanvas />}
           <CanvasView>
             {studio.CanvasOverlay && <studio.CanvasOverlay />}
+            {editor.studios.map(
+              ({id, SharedCanvasOverlay}) =>
+                SharedCanvasOverlay && <SharedCanvasOverlay key={id} />,
+            )}
             {toolDefinition?.CanvasOverlay && <toolDefinition.CanvasOverlay />}
             {!hasSheet && <FloatingControls />}
           </CanvasView>

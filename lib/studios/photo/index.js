@@ -1,13 +1,18 @@
 import {moveTool} from '../../editor';
 import {textTool} from '../../editor/text';
-import AdjustmentSection from './AdjustmentSection';
-import AdjustmentsPanel from './AdjustmentsPanel';
+import AdjustmentSection from './adjustments/AdjustmentSection';
+import AdjustmentsPanel from './adjustments/AdjustmentsPanel';
+import {PHOTO_TOOLS} from './photo-tools';
+import SelectionBar from './selection/SelectionBar';
+import {drawSelectionOutline} from './selection/selection-overlay';
 
 export const photoStudio = {
   id: 'photo',
   label: 'Photo',
   icon: 'image-outline',
-  tools: [moveTool, textTool],
+  tools: [moveTool, ...PHOTO_TOOLS, textTool],
+  drawOverlay: drawSelectionOutline,
+  SharedCanvasOverlay: SelectionBar,
   panels: [
     {
       label: 'Adjustments',

@@ -1,0 +1,80 @@
+import {computePathCosts, createColorEdges} from './geodesic';
+import {getColorDistance} from './superpixels';
+
+const NOISE_LEVEL = 2.5;
+const REGION_SIGMA = 9;
+const CONTRAST_SIGMA = 0.4;
+const CENTER_SIGMA = 0.36;
+// A subject is often cut off by the bottom of a photo.
+const SIDE_WEIGHTS = {top: 1, left: 1, right: 1, bottom: 0.6};
+
+function getGaussian(distance, sigma) {
+  return Math.exp(-(distance * distance) / (2 * sigma * sigma));
+}
+
+export function getBorderWeight({sides}) {
+  return Math.max(0, ...[...sides].map((side) => SIDE_WEIGHTS[side]));
+}
+
+/** A region is background if it touches the border along a length that is large for its area. */
+function* computeBackgroundness(superpixels) {
+  const edges = createColorEdges(superpixels, NOISE_LEVEL);
+  const borderWeights = superpixels.map(getBorderWeight);
+  const backgroundness = [];
+  for (let seedIndex = 0; seedIndex < superpixels.length; seedIndex += 1) {
+    let area = 0;
+    let borderLength = 0;
+    computePathCosts(edges, [seedIndex], 3 * REGION_SIGMA).forEach(
+      (cost, index) => {
+        const membership =
+          cost === Infinity ? 0 : getGaussian(cost, REGION_SIGMA);
+        area += membership;
+        borderLength += membership * borderWeights[index];
+      },
+    );
+    backgroundness.push(1 - getGaussian(borderLength / Math.sqrt(area), 1));
+    yield;
+  }
+  return backgroundness;
+}
+
+/**
+ * A task that returns, from 0 to 1, how much each superpixel stands out: its color contrast to
+ * the background nearby, after Zhu et al., "Saliency optimization from robust background detection".
+ */
+export function* computeSaliency(superpixels, {width, height}) {
+  const backgroundness = yield* computeBackgroundness(superpixels);
+  const saliency = [];
+  for (const [index, superpixel] of superpixels.entries()) {
+    const getOffset = ({x, y}) =>
+      Math.hypot((superpixel.x - x) / width, (superpixel.y - y) / height);
+    let contrast = 0;
+    let weightSum = 1e-6;
+    superpixels.forEach((other, otherIndex) => {
+      const weight =
+        backgroundness[otherIndex] *
+        getGaussian(getOffset(other), CONTRAST_SIGMA);
+      // A geometric mean is low as soon as a good part of the background is similar.
+      contrast += weight * Math.log(1 + getColorDistance(superpixel, other));
+      weightSum += weight;
+    });
+    const centrality = getGaussian(
+      getOffset({x: width / 2, y: height / 2}),
+      CENTER_SIGMA,
+    );
+    saliency.push(
+      Math.expm1(contrast / weightSum) *
+        (1 - backgroundness[index]) *
+        centrality,
+    );
+    yield;
+  }
+  // Below this contrast, in CIELAB units, nothing stands out.
+  const peak = Math.max(
+    4,
+    [...saliency].sort((first, second) => second - first)[
+      Math.floor(saliency.length / 100)
+    ],
+  );
+  return saliency.map((value) => Math.min(1, value / peak));
+}

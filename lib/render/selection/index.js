@@ -1,0 +1,3 @@
+export * from './masks';
+export * from './outline';
+export * from './photo-masks';
