@@ -9,7 +9,8 @@ import {countNodes} from './path-editing';
  * @typedef {{items: object[], subpaths: Subpath[], bounds: Bounds | null}} PathChunk
  */
 
-const CHUNK_NODE_COUNT = 160;
+const CHUNK_NODE_COUNT = 64;
+const MIN_CHUNKED_NODE_COUNT = 256;
 
 const chunksByFirstItem = new WeakMap();
 const chunkListsBySubpaths = new WeakMap();
@@ -66,7 +67,7 @@ function groupSubpaths(subpaths) {
 /** Returns `{chunk, continuesSubpath, closesSubpath}` for each chunk in order, or null for a short path. */
 export function getPathChunks(subpaths) {
   if (!chunkListsBySubpaths.has(subpaths)) {
-    if (countNodes(subpaths) < 2 * CHUNK_NODE_COUNT) return null;
+    if (countNodes(subpaths) < MIN_CHUNKED_NODE_COUNT) return null;
     chunkListsBySubpaths.set(
       subpaths,
       groupSubpaths(subpaths).flatMap((run) =>

@@ -12,8 +12,6 @@ import {
 
 // In these functions, `matrix` maps the coordinates of a path to points on the screen.
 
-export const HANDLE_NAMES = ['inHandle', 'outHandle'];
-
 const OUTLINE_WIDTH = 1.5;
 const NODE_MARKER_SIZE = 12;
 const CONTROL_HANDLE_RADIUS = 4.5;
@@ -90,13 +88,16 @@ export function drawNodeMarkers(
 }
 
 export function drawControlHandles(canvas, {Skia}, nodes, matrix) {
-  nodes.forEach((node) =>
-    HANDLE_NAMES.filter((name) => getDistance(node, node[name]) > 0).forEach(
-      (name) => {
-        const handle = transformPoint(matrix, node[name]);
-        drawPolyline(Skia, canvas, [transformPoint(matrix, node), handle]);
-        drawHandles(Skia, canvas, [handle], {radius: CONTROL_HANDLE_RADIUS});
-      },
-    ),
-  );
+  const toScreen = (point) => transformPoint(matrix, point);
+  nodes.forEach((node) => {
+    const {inHandle, outHandle} = node;
+    const handles = [inHandle, outHandle].filter(
+      (handle) => getDistance(node, handle) > 0,
+    );
+    if (handles.length === 0) return;
+    drawPolyline(Skia, canvas, [inHandle, node, outHandle].map(toScreen));
+    drawHandles(Skia, canvas, handles.map(toScreen), {
+      radius: CONTROL_HANDLE_RADIUS,
+    });
+  });
 }

@@ -2,14 +2,17 @@ import {setSubpaths} from '../../../document';
 import {HANDLE_HIT_RADIUS, findHandleAt} from '../../../editor/canvas/overlay';
 import {createDragTool} from '../../../editor/input/drag-tool';
 import {
+  containsPoint,
+  expandBounds,
   findNodeReferences,
-  getDistance,
   getNode,
+  getPointsBounds,
   insertNode,
+  invertMatrix,
   isSameReference,
+  transformBounds,
 } from '../../../geometry';
 import {findSegmentAt, findVectorLayerAt} from '../edited-path';
-import {HANDLE_NAMES} from '../path-overlay';
 import {getNodePath, setSelectedNodeType} from './node-actions';
 import {
   startHandleDrag,
@@ -25,13 +28,17 @@ import {
   selectNodes,
 } from './node-selection';
 
+const HANDLE_NAMES = ['inHandle', 'outHandle'];
+
 /** Returns the node `{reference}` or the handle `{reference, handleName}` at a ToolEvent, or null. */
 function findControlAt(editor, path, event) {
   const {subpaths, toSpread} = path;
-  const nodes = findNodeReferences(
-    subpaths,
-    (node) =>
-      getDistance(toSpread(node), event) < HANDLE_HIT_RADIUS / event.zoom,
+  const hitBounds = transformBounds(
+    invertMatrix(path.matrix),
+    expandBounds(getPointsBounds([event]), HANDLE_HIT_RADIUS / event.zoom),
+  );
+  const nodes = findNodeReferences(subpaths, (node) =>
+    containsPoint(hitBounds, node),
   ).map((reference) => ({
     reference,
     ...toSpread(getNode(subpaths, reference)),
