@@ -1,9 +1,10 @@
+import {createNodeGraphics} from '../../dev/stand-ins/node-graphics';
 import {createEffect, createShapeLayer} from '../../lib/document';
 import {createTranslation} from '../../lib/geometry';
 import {createRectangleLayer, createTestDocument} from '../support/documents';
-import {getMaxDifference} from '../support/pixels';
+import {encodePixels, getMaxDifference} from '../support/pixels';
 import {renderPage} from '../support/rendering';
-import {exportSvg, importSvg, renderSvg} from '../support/svg';
+import {exportSvg, importSvg, renderSvg, wrapSvg} from '../support/svg';
 import {BLACK_PAINT, createStrokedLayer} from '../support/vector-layers';
 
 function exportLayers(...layers) {
@@ -79,4 +80,21 @@ it('rasterizes and reports a layer with an effect that SVG lacks', async () => {
 
   expect(text).toContain('data:image/png;base64,');
   expect(report).toMatchObject([{layerId: layer.id}]);
+});
+
+it('keeps the position and size of an image', async () => {
+  const bytes = encodePixels(await createNodeGraphics(), {
+    width: 4,
+    height: 4,
+    getPixel: () => [255, 0, 0, 255],
+  });
+  const imported = await importSvg(
+    wrapSvg(
+      `<image x="10" y="20" width="40" href="data:image/png;base64,${Buffer.from(bytes).toString('base64')}"/>`,
+    ),
+  );
+
+  const {text} = await exportSvg(imported);
+
+  expect(text).toContain('transform="matrix(10 0 0 10 10 20)"');
 });

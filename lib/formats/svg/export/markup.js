@@ -21,21 +21,26 @@ export function createElement(name, attributes = {}, content = []) {
   return {name, attributes, content};
 }
 
+/** Copies the attributes that are not null. Returns `target`. */
+function copyAttributes(target, source) {
+  Object.keys(source).forEach((name) => {
+    if (source[name] !== null) target[name] = source[name];
+  });
+  return target;
+}
+
 /** Adds `attributes` to an element, or to a group around it if the element already has one of `conflictingNames`. */
 export function addAttributes(element, attributes, conflictingNames = []) {
-  const names = Object.keys(attributes).filter(
-    (name) => attributes[name] !== null,
-  );
+  const addedAttributes = copyAttributes({}, attributes);
+  const names = Object.keys(addedAttributes);
   if (names.length === 0) return element;
-  const hasConflict = names
-    .concat(conflictingNames)
-    .some((name) => element.attributes[name]);
-  const addedAttributes = Object.fromEntries(
-    names.map((name) => [name, attributes[name]]),
-  );
-  return hasConflict
+  return names.concat(conflictingNames).some((name) => element.attributes[name])
     ? createElement('g', addedAttributes, [element])
-    : {...element, attributes: {...addedAttributes, ...element.attributes}};
+    : createElement(
+        element.name,
+        copyAttributes(addedAttributes, element.attributes),
+        element.content,
+      );
 }
 
 export function serializeElement({name, attributes, content}, indent = '') {
