@@ -4,15 +4,12 @@ import {IconButton, Label, Select} from '../../../components';
 import {
   ColorButton,
   DrawingToggle,
+  deleteStop,
+  updateStop,
   useEditor,
   useEditorState,
 } from '../../../editor';
-import {
-  GRADIENT_TYPE_OPTIONS,
-  deleteStop,
-  isGradient,
-  updateStop,
-} from '../gradients';
+import {GRADIENT_TYPE_OPTIONS, isGradient} from '../gradients';
 import {convertStylePaint} from '../vector-style';
 import {createGradientToolStore, getGradientTarget} from './gradient-tool';
 

@@ -12,6 +12,8 @@ import {
   findHandleAt,
   findLayerAt,
   getSelectionBox,
+  insertStop,
+  updateStop,
 } from '../../../editor';
 import {
   clampNumber,
@@ -25,10 +27,8 @@ import {createEditedPath, getSelectedPath} from '../edited-path';
 import {
   getGradientAxis,
   getTargetPaint,
-  insertStop,
   isGradient,
   setGradientAxis,
-  updateStop,
 } from '../gradients';
 import {
   convertStylePaint,

@@ -2,10 +2,10 @@ import {View} from 'react-native';
 
 import {Label, SegmentedControl} from '../../../components';
 import {createSolidPaint} from '../../../document';
-import {ColorButton, useEditor} from '../../../editor';
+import {ColorButton, GradientStops, useEditor} from '../../../editor';
+import {createGradientToolStore, gradientTool} from '../gradient-tool';
 import {GRADIENT_TYPE_OPTIONS, getTargetPaint, isGradient} from '../gradients';
 import {convertStylePaint, getPaintFields} from '../vector-style';
-import GradientStops from './GradientStops';
 import {useVectorStyle} from './use-vector-style';
 
 const SOLID_TYPE_OPTIONS = [
@@ -34,6 +34,14 @@ export default function PaintEditor({target, label}) {
       type,
     });
 
+  function showGradientHandles() {
+    editor
+      .getResource(createGradientToolStore)
+      .setState({target, stopIndex: 0});
+    editor.closePanel();
+    editor.selectTool(gradientTool);
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.editor}>
       <SegmentedControl
@@ -61,7 +69,7 @@ export default function PaintEditor({target, label}) {
       {isGradient(paint) && (
         <GradientStops
           gradient={paint}
-          target={target}
+          onEditOnCanvas={showGradientHandles}
           {...createPaintHandlers(({type, stops}, layer) => ({
             ...convertToType(type, layer),
             stops,
