@@ -1,6 +1,5 @@
 import {createPixelLayer} from '../../lib/document';
 import {addAdjustment} from '../../lib/studios/photo/adjustments/add-adjustment';
-import {getPhotoStore} from '../../lib/studios/photo/photo-store';
 import {
   deselectPixels,
   featherSelection,

@@ -66,7 +66,7 @@ export function* segmentSubject(rgbaImage) {
       ),
     ),
   );
-  const coarseSaliency = yield* computeSaliency(coarse.superpixels, image);
+  const coarseSaliency = yield* computeSaliency(image, coarse);
   const regions = yield* findSuperpixels(image, FINE_STEP);
   const {labels, superpixels} = regions;
   const saliency = superpixels.map(() => 0);

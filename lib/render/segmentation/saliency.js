@@ -5,6 +5,8 @@ const NOISE_LEVEL = 2.5;
 const REGION_SIGMA = 9;
 const CONTRAST_SIGMA = 0.4;
 const CENTER_SIGMA = 0.36;
+// The mean Laplacian of lightness from which a superpixel counts as sharp.
+const FOCUSED_DETAIL = 6;
 // A subject is often cut off by the bottom of a photo.
 const SIDE_WEIGHTS = {top: 1, left: 1, right: 1, bottom: 0.6};
 
@@ -38,11 +40,42 @@ function* computeBackgroundness(superpixels) {
   return backgroundness;
 }
 
+/** Returns, from 0 to 1, how much fine detail is in and around each superpixel. A subject is in focus. */
+function* computeFocus({width, height, lightness}, {labels, superpixels}) {
+  const details = new Float32Array(superpixels.length);
+  for (let y = 1; y < height - 1; y += 1) {
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index += 1) {
+      details[labels[index]] += Math.abs(
+        4 * lightness[index] -
+          lightness[index - 1] -
+          lightness[index + 1] -
+          lightness[index - width] -
+          lightness[index + width],
+      );
+    }
+    yield;
+  }
+  const levels = superpixels.map(({pixelCount}, index) =>
+    Math.min(1, details[index] / pixelCount / FOCUSED_DETAIL),
+  );
+  return superpixels.map(
+    ({neighbors}, index) =>
+      [...neighbors.keys()].reduce(
+        (sum, neighbor) => sum + levels[neighbor],
+        levels[index],
+      ) /
+      (neighbors.size + 1),
+  );
+}
+
 /**
  * A task that returns, from 0 to 1, how much each superpixel stands out: its color contrast to
  * the background nearby, after Zhu et al., "Saliency optimization from robust background detection".
  */
-export function* computeSaliency(superpixels, {width, height}) {
+export function* computeSaliency(image, regions) {
+  const {width, height} = image;
+  const {superpixels} = regions;
+  const focus = yield* computeFocus(image, regions);
   const backgroundness = yield* computeBackgroundness(superpixels);
   const saliency = [];
   for (const [index, superpixel] of superpixels.entries()) {
@@ -65,7 +98,8 @@ export function* computeSaliency(superpixels, {width, height}) {
     saliency.push(
       Math.expm1(contrast / weightSum) *
         (1 - backgroundness[index]) *
-        centrality,
+        centrality *
+        (0.15 + 0.85 * focus[index] ** 2),
     );
     yield;
   }
