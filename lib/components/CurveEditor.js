@@ -15,7 +15,7 @@ const REMOVAL_DISTANCE = 32;
 const LINE_COUNT = 64;
 
 const styles = {
-  editor: {userSelect: 'none'},
+  editor: {userSelect: 'none', touchAction: 'none'},
   graph: {pointerEvents: 'none'},
 };
 

@@ -45,7 +45,7 @@ export default function MessageBar() {
 
   return (
     message && (
-      <View style={[styles.container, {top: insets.top + 68}]}>
+      <View style={[styles.container, {top: insets.top + 120}]}>
         <View
           role="alert"
           style={[styles.message, {backgroundColor: colors.text}]}>

@@ -1,6 +1,7 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useRouter} from '../stores';
+import FormScrollView from './FormScrollView';
 import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
 import Label from './Label';
@@ -50,11 +51,9 @@ export default function Screen({title, footer, onBack, children}) {
           {title}
         </Label>
       </HeaderBar>
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled">
+      <FormScrollView contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && (
         <Row wraps style={styles.footer}>
           {footer}

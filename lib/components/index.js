@@ -6,6 +6,7 @@ export {default as Dialog} from './Dialog';
 export {default as EmptyState} from './EmptyState';
 export {default as ErrorNotice} from './ErrorNotice';
 export {default as FloatingSlider} from './FloatingSlider';
+export {default as FormScrollView} from './FormScrollView';
 export {default as FormTextField} from './FormTextField';
 export {default as HeaderBar} from './HeaderBar';
 export {default as IconButton} from './IconButton';

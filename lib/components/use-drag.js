@@ -1,5 +1,7 @@
-import {useMemo, useRef} from 'react';
+import {createContext, useContext, useMemo, useRef} from 'react';
 import {PanResponder} from 'react-native';
+
+export const ScrollLockContext = createContext(() => {});
 
 /**
  * Returns the props of a view that tracks one finger. Each handler receives `{x, y, dx, dy}` in
@@ -8,17 +10,21 @@ import {PanResponder} from 'react-native';
 export function useDrag(handlers) {
   const handlersRef = useRef(handlers);
   handlersRef.current = handlers;
+  const setScrollLocked = useContext(ScrollLockContext);
   return useMemo(() => {
     let origin;
     const createListener =
       (name) =>
-      (event, {dx, dy}) =>
+      (event, {dx, dy}) => {
+        if (name !== 'onMove' && !handlersRef.current.allowsScrolling)
+          setScrollLocked(name === 'onStart');
         handlersRef.current[name]?.({
           x: origin.x + dx,
           y: origin.y + dy,
           dx,
           dy,
         });
+      };
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderTerminationRequest: () => false,
@@ -34,5 +40,5 @@ export function useDrag(handlers) {
       onPanResponderRelease: createListener('onEnd'),
       onPanResponderTerminate: createListener('onCancel'),
     }).panHandlers;
-  }, []);
+  }, [setScrollLocked]);
 }

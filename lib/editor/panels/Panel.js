@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
-import {IconButton, Label} from '../../components';
+import {FormScrollView, IconButton, Label} from '../../components';
 
 const styles = {
   panel: {flexGrow: 1, flexShrink: 1},
@@ -36,11 +36,9 @@ export default function Panel({title, actions, scrolls = true, children}) {
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
       {scrolls ? (
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled">
+        <FormScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         children
       )}

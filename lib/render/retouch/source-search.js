@@ -18,7 +18,7 @@ function getMoments(indexes, getValue) {
     squaredMean += mean * mean;
     variance += squareSum / (indexes.length || 1) - mean * mean;
   }
-  return {variance, squaredMean};
+  return {variance: Math.max(0, variance), squaredMean};
 }
 
 function pickEvenly(indexes, count) {
@@ -52,37 +52,58 @@ export function* findSourceOffset({pixels, isCovered, width}, maxDistance) {
     (index, channel) => pixels[4 * index + channel],
   ).variance;
 
-  let best = {cost: Infinity, x: Math.round(maxDistance), y: 0};
-  for (let direction = 0; direction < DIRECTION_COUNT; direction += 1) {
-    for (const ratio of DISTANCE_RATIOS) {
-      const angle = (2 * Math.PI * direction) / DIRECTION_COUNT;
-      const [x, y] = [Math.cos(angle), Math.sin(angle)].map((value) =>
-        Math.round(value * ratio * maxDistance),
-      );
-      const shift = y * width + x;
-      const getSourceValue = (index, channel) =>
-        pixels[4 * (index + shift) + channel] ?? 0;
-      const unusableCount = inside.filter(
-        (index) =>
-          isCovered[index + shift] || !(pixels[4 * (index + shift) + 3] > 250),
-      ).length;
-      const mismatch = getMoments(
-        ring,
-        (index, channel) =>
-          getSourceValue(index, channel) - pixels[4 * index + channel],
-      );
-      const excessDetail = Math.max(
-        0,
-        getMoments(inside, getSourceValue).variance - ringVariance,
-      );
-      // Healing corrects a uniform difference of tone, so that counts little.
-      const cost =
+  function rateOffset(x, y) {
+    const shift = y * width + x;
+    const getSourceValue = (index, channel) =>
+      pixels[4 * (index + shift) + channel] ?? 0;
+    const unusableCount = inside.filter(
+      (index) =>
+        isCovered[index + shift] || !(pixels[4 * (index + shift) + 3] > 250),
+    ).length;
+    const mismatch = getMoments(
+      ring,
+      (index, channel) =>
+        getSourceValue(index, channel) - pixels[4 * index + channel],
+    );
+    const detailError =
+      Math.sqrt(getMoments(inside, getSourceValue).variance) -
+      Math.sqrt(ringVariance);
+    // Healing corrects a uniform difference of tone, so that counts little.
+    return {
+      x,
+      y,
+      cost:
         OVERLAP_COST * unusableCount +
         mismatch.variance +
         0.15 * mismatch.squaredMean +
-        excessDetail;
-      if (cost < best.cost) best = {cost, x, y};
-    }
+        detailError ** 2,
+    };
+  }
+
+  let best = {cost: Infinity};
+  function tryOffset(x, y) {
+    const candidate = rateOffset(Math.round(x), Math.round(y));
+    if (candidate.cost < best.cost) best = candidate;
+  }
+  for (let direction = 0; direction < DIRECTION_COUNT; direction += 1) {
+    const angle = (2 * Math.PI * direction) / DIRECTION_COUNT;
+    DISTANCE_RATIOS.forEach((ratio) =>
+      tryOffset(
+        ratio * maxDistance * Math.cos(angle),
+        ratio * maxDistance * Math.sin(angle),
+      ),
+    );
+    yield;
+  }
+  // Small steps line up an edge that crosses the blemish.
+  for (const step of [4, 2, 1]) {
+    const {x, y} = best;
+    [
+      [step, 0],
+      [-step, 0],
+      [0, step],
+      [0, -step],
+    ].forEach(([stepX, stepY]) => tryOffset(x + stepX, y + stepY));
     yield;
   }
   return {x: best.x, y: best.y};
