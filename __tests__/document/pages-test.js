@@ -93,6 +93,18 @@ it('continues the numbering on a page that is inserted after the start of a sect
   ).toBe('ii');
 });
 
+it('keeps a section when its first page is deleted', () => {
+  const document = createTestDocument([], {pageCount: 2});
+  document.pages[0].section = createSection({numberStyle: 'lowerRoman'});
+
+  expect(
+    getPageLabel(
+      applyCommands(document, (draft) => deletePage(draft, {pageIndex: 0})),
+      0,
+    ),
+  ).toBe('i');
+});
+
 it('deletes the layers and stories of a deleted page', () => {
   const {layers, stories} = applyCommands(
     createTextDocument(['Bay'], [{}], {pageCount: 2}),

@@ -10,6 +10,16 @@ globalThis.crypto ??= {
   },
 };
 
+Promise.allSettled ??= (promises) =>
+  Promise.all(
+    promises.map((promise) =>
+      Promise.resolve(promise).then(
+        (value) => ({status: 'fulfilled', value}),
+        (reason) => ({status: 'rejected', reason}),
+      ),
+    ),
+  );
+
 function getElementAt(index) {
   return this[index < 0 ? this.length + index : index];
 }

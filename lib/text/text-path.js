@@ -40,6 +40,17 @@ export function getTextPathLength(subpath) {
   return measurePath(subpath).length;
 }
 
+/** Returns the distance along `subpath` to its leftmost point, from which text runs over the top of a clockwise shape. */
+export function getLeftmostOffset(subpath) {
+  const {points, distances} = measurePath(subpath);
+  return distances[
+    points.reduce(
+      (leftIndex, {x}, index) => (x < points[leftIndex].x ? index : leftIndex),
+      0,
+    )
+  ];
+}
+
 /**
  * Maps a point of straight text, whose baseline is y = 0, onto `path`. Returns `{x, y, angle,
  * isOnPath}`. A closed path repeats, and an open one is extended along its end tangents.

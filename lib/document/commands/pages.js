@@ -125,6 +125,9 @@ export function deletePage(draft, {pageIndex}) {
   if (entries.length === 1)
     throw new UserError('A document needs at least one page.');
   const [{page}] = entries.splice(pageIndex, 1);
+  const nextEntry = entries[pageIndex];
+  if (page.section && nextEntry && !nextEntry.page.section)
+    nextEntry.page = {...nextEntry.page, section: page.section};
   clearPages(draft, {pageIds: [page.id]});
   arrangePages(draft, entries);
 }

@@ -20,6 +20,7 @@ import {
   IDENTITY_MATRIX,
 } from '../../geometry';
 import {getVectorSubpaths} from '../../render';
+import {getLeftmostOffset} from '../../text';
 
 const DEFAULT_NAME = 'Text';
 const MAX_DERIVED_NAME_LENGTH = 32;
@@ -92,7 +93,10 @@ export function addPathTextLayer(editor, layer) {
   }
   return addTextLayer(editor, {
     sizing: 'auto',
-    path: {subpath, startOffset: 0},
+    path: {
+      subpath,
+      startOffset: subpath.isClosed ? getLeftmostOffset(subpath) : 0,
+    },
     transform: IDENTITY_MATRIX,
   });
 }
@@ -103,8 +107,8 @@ export function getTextScale(document, frameId) {
 }
 
 /**
- * Removes a headline that was left empty, or names a new layer after its text. The change joins
- * `typingEntry`, if that is still the last undo step.
+ * Removes a headline that was left empty, or names a new layer after its text. If the undo step
+ * `typingEntry` of this editing still stands, the change needs no step of its own.
  */
 export function finishTypedLayer(editor, layerId, typingEntry) {
   const {history} = editor;
@@ -114,8 +118,9 @@ export function finishTypedLayer(editor, layerId, typingEntry) {
     .replaceAll(PAGE_NUMBER_FIELD, '#')
     .replace(/\s+/g, ' ')
     .trim();
+  const lastEntry = history.undoEntries.at(-1);
   const followsTyping =
-    history.undoEntries.at(-1) === typingEntry &&
+    history.undoEntries.includes(typingEntry) &&
     history.redoEntries.length === 0;
   if (params.sizing === 'auto' && paragraphs.length === 1 && text === '') {
     editor.execute('Delete', (draft) =>
@@ -130,6 +135,6 @@ export function finishTypedLayer(editor, layerId, typingEntry) {
       updateLayer(draft, {layerId, name: derivedName}),
     );
   }
-  if (followsTyping && history.undoEntries.at(-1) !== typingEntry)
+  if (followsTyping && history.undoEntries.at(-1) !== lastEntry)
     history.mergeLastEntry();
 }

@@ -71,6 +71,7 @@ class TextSession {
     const isStarting = storyId !== store.getState().storyId;
     if (isStarting) {
       this.endEditing();
+      this.typingEntry = null;
       this.wasFitted ||= editor.viewport.isFitted;
     }
     this.continuesEntry = false;

@@ -42,7 +42,10 @@ function decodeText(bytes) {
 async function readPlainText(reader) {
   assertTextFileSize(reader.byteSize, MAX_TEXT_BYTE_SIZE);
   const text = decodeText(await reader.readAll());
-  if (text.includes('\0')) throw new UserError(OTHER_FORMAT_MESSAGE);
+  if (text.includes('\0'))
+    throw new UserError(
+      'This file holds null characters, so it is not plain text. Save it as UTF-8 text or as .docx, and try again.',
+    );
   const paragraphs = normalizeStoryText(text)
     .split('\n')
     .map((line) => ({
