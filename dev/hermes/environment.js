@@ -5,8 +5,6 @@ import {fromBase64} from '@exodus/bytes/base64.js';
 import {TextEncoder} from '@exodus/bytes/encoding-lite.js';
 
 globalThis.TextEncoder ??= TextEncoder;
-globalThis.atob ??= (text) =>
-  Array.from(fromBase64(text), (byte) => String.fromCharCode(byte)).join('');
 
 export function readInputFile(name) {
   return fromBase64(globalThis.inputFiles[name]);

@@ -20,6 +20,21 @@ Promise.allSettled ??= (promises) =>
     ),
   );
 
+const BASE64_ALPHABET =
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
+
+globalThis.atob ??= (text) =>
+  text.replace(/=/g, '').replace(/.{2,4}/g, (group) => {
+    const bits = [...group.padEnd(4, 'A')].reduce(
+      (sum, digit) => (sum << 6) | BASE64_ALPHABET.indexOf(digit),
+      0,
+    );
+    return String.fromCharCode(bits >> 16, (bits >> 8) & 255, bits & 255).slice(
+      0,
+      group.length - 1,
+    );
+  });
+
 function getElementAt(index) {
   return this[index < 0 ? this.length + index : index];
 }
