@@ -19,7 +19,7 @@ REFINEMENT_MAX_SIDE = 768
 FILTER_RADIUS_RATIO = 1 / 128
 FILTER_REGULARIZATION = 1e-3
 MIN_SUBJECT_AREA_RATIO = 0.001
-# Probabilities outside this range become fully transparent or fully opaque.
+# Mask values outside this range become fully transparent or fully opaque.
 TRANSITION_RANGE = (0.25, 0.75)
 
 
@@ -56,12 +56,12 @@ def create_cutout_mask(
 ) -> ByteImage:
     """Returns a grayscale mask of the image's size. The app multiplies the image's alpha by it."""
     reduced = np.ascontiguousarray(limit_image_size(image, REFINEMENT_MAX_SIDE)[..., :3])
-    probability = resize_image(segment_image(reduced), reduced.shape)
-    if (probability > 0.5).mean() < MIN_SUBJECT_AREA_RATIO:
+    is_subject = resize_image(segment_image(reduced), reduced.shape) > 0.5
+    if is_subject.mean() < MIN_SUBJECT_AREA_RATIO:
         raise NoSubjectError
     check_cancellation()
 
-    weights, offset = fit_guided_filter(convert_to_float(reduced), increase_contrast(probability))
+    weights, offset = fit_guided_filter(convert_to_float(reduced), is_subject.astype(np.float32))
     mask = resize_image(offset, image.shape)
     for channel in range(3):
         mask += resize_image(weights[..., channel] / 255, image.shape) * image[..., channel]

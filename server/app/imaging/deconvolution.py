@@ -20,7 +20,6 @@ from app.imaging.fourier import (
 VARIATION_WEIGHT = 25.0
 SHRINKAGE_THRESHOLDS = (0.4, 0.2, 0.1, 0.05, 0.025)
 DENOISER_WEIGHTS = (150.0, 300.0)
-FINAL_WEIGHT = 2000.0
 
 
 def shrink_gradients(channels: FloatArray, threshold: float) -> FloatArray:
@@ -68,7 +67,4 @@ def deconvolve_tile(
         weight = relative_weight * noise_level**2
         sharp = model.solve_image(weight * sharp, weight)
         sharp = denoise_tile(sharp.transpose(1, 2, 0)).transpose(2, 0, 1)
-    if FINAL_WEIGHT:
-        weight = FINAL_WEIGHT * noise_level**2
-        sharp = model.solve_image(weight * sharp, weight)
     return sharp.transpose(1, 2, 0)[: tile.shape[0], : tile.shape[1]]

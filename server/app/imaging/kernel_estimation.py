@@ -26,14 +26,14 @@ from app.imaging.fourier import (
 
 COARSEST_KERNEL_SIZE = 5
 LEVEL_SCALE = math.sqrt(0.5)
-ITERATIONS_PER_LEVEL = 5
+ITERATIONS_PER_LEVEL = 8
 # The cost of a nonzero gradient falls over the levels, so that ever weaker edges take part.
-EDGE_COST_RANGE = (4e-3, 3e-4)
-SPLITTING_WEIGHT_GROWTH = 2
+EDGE_COST_RANGE = (1e-2, 3e-4)
+SPLITTING_WEIGHT_GROWTH = 1.5
 MAX_SPLITTING_WEIGHT = 10
 KERNEL_SOLVER_ITERATIONS = 60
-KERNEL_ENERGY_WEIGHT = 2.0
-KERNEL_SMOOTHNESS_WEIGHT = 1.0
+KERNEL_ENERGY_WEIGHT = 1.0
+KERNEL_SMOOTHNESS_WEIGHT = 2.0
 MIN_TAP_RATIO = 0.04
 MIN_COMPONENT_WEIGHT = 0.03
 
@@ -92,11 +92,24 @@ def solve_kernel(kernel: FloatArray, sharp: FloatArray, blurred_spectrum: Spectr
     return normalize_kernel(kernel)
 
 
+def weigh_edges(gradients: FloatArray, kernel_size: int) -> FloatArray:
+    """Returns 0 around structures narrower than the blur, which mislead (Xu and Jia, 2010)."""
+    side = max(3, kernel_size * 2 // 3)
+    vertical, horizontal, magnitude = (
+        cv2.blur(values, (side, side)) for values in (*gradients, np.hypot(*gradients))
+    )
+    coherence = np.hypot(vertical, horizontal) / (magnitude + 0.5 / side**2)
+    is_reliable = coherence >= np.median(coherence)
+    return cv2.GaussianBlur(is_reliable.astype(np.float32), (0, 0), side / 3)
+
+
 def refine_kernel(image: FloatArray, kernel: FloatArray, edge_costs: list[float]) -> FloatArray:
-    blurred_spectrum = compute_spectrum(compute_gradients(image, len(kernel)))
+    blurred = compute_gradients(image, len(kernel))
+    weights = weigh_edges(blurred, len(kernel))
+    blurred_spectrum = compute_spectrum(blurred * weights)
     for edge_cost in edge_costs:
         sharp = compute_gradients(solve_step_edges(image, kernel, edge_cost), len(kernel))
-        kernel = remove_kernel_noise(solve_kernel(kernel, sharp, blurred_spectrum))
+        kernel = remove_kernel_noise(solve_kernel(kernel, sharp * weights, blurred_spectrum))
     return kernel
 
 

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Callable, Coroutine
 from pathlib import Path
 from typing import Annotated, Any
@@ -8,6 +9,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.types import Message
 
 from app.dependencies import PremiumAccount, ServicesDep, SessionDep, authorize_premium_request
 from app.image_headers import ImageTooLargeError, UnreadableImageError, open_image
@@ -16,6 +18,19 @@ from app.limits import MAX_ACTIVE_JOBS, MAX_UPLOAD_BYTES
 from app.media import CHUNK_BYTES
 from app.models import ACTIVE_JOB_STATES, Account, Job, Tool
 from app.schemas import JobReply
+
+UPLOAD_BYTES_PER_SECOND = 40 * 1024**2
+
+
+def throttle_body(request: Request) -> Request:
+    """A proxy sends a buffered upload at once, and parsing it would then delay other requests."""
+
+    async def receive_message() -> Message:
+        message = await request.receive()
+        await asyncio.sleep(len(message.get("body", b"")) / UPLOAD_BYTES_PER_SECOND)
+        return message
+
+    return Request(request.scope, receive_message)
 
 
 class UploadRoute(APIRoute):
@@ -26,7 +41,7 @@ class UploadRoute(APIRoute):
 
         async def handle_authorized_request(request: Request) -> Response:
             await authorize_premium_request(request)
-            return await handle_request(request)
+            return await handle_request(throttle_body(request))
 
         return handle_authorized_request
 
