@@ -39,7 +39,10 @@ export default function PaintEditor({target, label}) {
       .getResource(createGradientToolStore)
       .setState({target, stopIndex: 0});
     editor.closePanel();
-    editor.selectTool(gradientTool);
+    const {tools} = editor.store.getState().studio;
+    editor.selectTool(
+      tools.find(({id}) => id === gradientTool.id) ?? gradientTool,
+    );
   }
 
   return (
