@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 
 import {
+  getParagraphIndex,
   getParagraphs,
   getStoryRange,
   isLayerLocked,
@@ -211,12 +212,10 @@ class TextSession {
 
   /** Returns the InputBuffer from a paragraph on that has `text`, or null if the story differs from it. */
   matchBuffer(firstParagraphId, text) {
-    const storyParagraphs = getParagraphs(
-      this.editor.getDocument().stories.get(this.story.id),
-    );
-    const index = storyParagraphs.findIndex(({id}) => id === firstParagraphId);
+    const story = this.editor.getDocument().stories.get(this.story.id);
+    const index = getParagraphIndex(story, firstParagraphId);
     const lines = text.split('\n');
-    const paragraphs = storyParagraphs.slice(index, index + lines.length);
+    const paragraphs = getParagraphs(story).slice(index, index + lines.length);
     return lines.every(
       (line, lineIndex) => line === paragraphs[lineIndex]?.text,
     )

@@ -103,7 +103,11 @@ function applyLayerProperties({layer, mask}, element, {style, isClip}) {
     layer.opacity < 1 ||
     mask ||
     layer.effects.length > 0;
-  if (blendMode !== 'normal' || isIsolated) layer.blendMode = blendMode;
+  if (
+    blendMode !== 'normal' ||
+    (isIsolated && layer.blendMode === 'passThrough')
+  )
+    layer.blendMode = blendMode;
 }
 
 /** The state of one import. Its read methods are tasks, which element handlers call in turn. */
