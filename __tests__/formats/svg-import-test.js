@@ -99,6 +99,14 @@ it.each([
   expect(layers).toMatchObject([{type: 'vector', effects: [{type}]}]);
 });
 
+it('keeps a shape editable whose filter only blends with the background image', async () => {
+  const {layers} = await importContent(
+    `<filter id="f"><feBlend mode="darken" in2="BackgroundImage"/></filter><rect filter="url(#f)" ${LEFT_HALF}/>`,
+  );
+
+  expect(layers).toMatchObject([{type: 'vector', visible: true}]);
+});
+
 it('reports a filter that it rasterizes', async () => {
   const {messages} = await importContent(
     FEATURE_SAMPLES['a color matrix filter'],

@@ -84,11 +84,31 @@ function* applyFilter(node, filter, bounds) {
   return {...group, bounds};
 }
 
+function isBackgroundBlend({name, attributes}) {
+  return name === 'feBlend' && attributes.in2 === 'BackgroundImage';
+}
+
+/** Browsers give a filter an empty background image, so a blend with it passes its input through. */
+function skipBackgroundBlends(filter) {
+  return {
+    ...filter,
+    primitives: filter.primitives.map((primitive) =>
+      isBackgroundBlend(primitive)
+        ? {...primitive, name: 'feOffset'}
+        : primitive,
+    ),
+  };
+}
+
 /** Returns `node` with its filters as live effects, or else as pixels. `bounds` is its bounding box. */
 export function* applyFilters(node, scope, bounds) {
   let result = node;
   for (const filter of readFilters(scope, bounds)) {
-    result = yield* applyFilter(result, filter, bounds);
+    result = yield* applyFilter(
+      result,
+      filter.region ? skipBackgroundBlends(filter) : filter,
+      bounds,
+    );
   }
   return result;
 }
