@@ -1,5 +1,5 @@
 import {clampNumber} from '../../geometry';
-import {BlendMode, createPaint} from '../skia';
+import {BlendMode} from '../skia';
 import {TIP_PADDING, getTipImage} from './brush-textures';
 import {SIDE_ROUNDNESS} from './dab-generator';
 
@@ -39,7 +39,7 @@ function drawSprites(canvas, dabs, {image, diameter, paint, getColor}) {
 export function drawDabs(
   canvas,
   dabs,
-  {context, brush, scale, blendMode, getColor},
+  {context, brush, scale, paint, getColor},
 ) {
   const batches = new Map();
   dabs.forEach((dab) => {
@@ -52,7 +52,6 @@ export function drawDabs(
     if (!batches.has(key)) batches.set(key, []);
     batches.get(key).push(dab);
   });
-  const paint = createPaint(context.Skia, {blendMode});
   batches.forEach((batch, key) => {
     const diameter = 2 ** Math.abs(key);
     const image = getTipImage(
@@ -62,5 +61,4 @@ export function drawDabs(
     );
     drawSprites(canvas, batch, {image, diameter, paint, getColor});
   });
-  paint.dispose();
 }

@@ -1,17 +1,17 @@
 import {createScale} from '../../geometry';
 import {
   BlendMode,
+  DisposalScope,
   TileMode,
-  beginLayer,
+  clipToBounds,
   createImageShader,
-  fillBounds,
-  runInScope,
+  createPaint,
 } from '../skia';
 import {getPaperImage} from './brush-textures';
 import {drawDabs} from './draw-dabs';
 import {hasVaryingOpacity} from './dynamics';
 
-const OPACITY_LEVEL_COUNT = 24;
+const OPACITY_LEVEL_COUNT = 16;
 const BLACK = Float32Array.of(0, 0, 0, 1);
 
 /**
@@ -61,6 +61,35 @@ export class StrokePainter {
       brush.wetEdge === 0 &&
       brush.tiltMap !== 'shading' &&
       !hasVaryingOpacity(brush);
+    this.scope = new DisposalScope();
+    this.dabPaint = this.scope.add(
+      createPaint(context.Skia, {
+        blendMode: this.isDirect ? blendMode : BlendMode.SrcOver,
+      }),
+    );
+  }
+
+  createLayerPaints() {
+    const {context, brush, color, blendMode, scope} = this;
+    const {Skia} = context;
+    const shader = createImageShader(Skia, getPaperImage(context), {
+      matrix: createScale(brush.grainScale),
+      tileMode: TileMode.Repeat,
+    });
+    return {
+      pigment: scope.add(
+        createPaint(Skia, {
+          blendMode,
+          colorFilter: createPigmentFilter(Skia, scope, brush, color),
+        }),
+      ),
+      paper: scope.add(
+        createPaint(Skia, {
+          shader: scope.add(shader),
+          blendMode: BlendMode.Plus,
+        }),
+      ),
+    };
   }
 
   drawDabs(canvas, dabs) {
@@ -70,7 +99,7 @@ export class StrokePainter {
       context,
       brush,
       scale,
-      blendMode: isDirect ? this.blendMode : BlendMode.SrcOver,
+      paint: this.dabPaint,
       getColor: isDirect
         ? ({alpha}) => [red, green, blue, alpha]
         : ({opacity, alpha}) => [opacity, 0, 0, alpha],
@@ -83,27 +112,18 @@ export class StrokePainter {
       drawLevels();
       return;
     }
-    const {context, brush, color, blendMode} = this;
-    const {Skia} = context;
-    runInScope((scope) => {
-      const saveCount = beginLayer(Skia, canvas, bounds, {
-        blendMode,
-        colorFilter: createPigmentFilter(Skia, scope, brush, color),
-      });
-      canvas.drawColor(BLACK);
-      drawLevels();
-      if (brush.grain > 0) {
-        const shader = createImageShader(Skia, getPaperImage(context), {
-          matrix: createScale(brush.grainScale),
-          tileMode: TileMode.Repeat,
-        });
-        fillBounds(Skia, canvas, bounds, {
-          shader: scope.add(shader),
-          blendMode: BlendMode.Plus,
-        });
-      }
-      canvas.restoreToCount(saveCount);
-    });
+    this.layerPaints ??= this.createLayerPaints();
+    const saveCount = canvas.save();
+    clipToBounds(canvas, bounds);
+    canvas.saveLayer(this.layerPaints.pigment);
+    canvas.drawColor(BLACK);
+    drawLevels();
+    if (this.brush.grain > 0) canvas.drawPaint(this.layerPaints.paper);
+    canvas.restoreToCount(saveCount);
+  }
+
+  dispose() {
+    this.scope.dispose();
   }
 }
 

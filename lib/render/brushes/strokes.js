@@ -102,6 +102,7 @@ export function drawStroke(canvas, stroke, options) {
         painter.drawDabs(canvas, levelDabs),
       ),
   );
+  painter.dispose();
 }
 
 /** A stroke in progress. Adding samples and drawing it cost the same at any length. */
@@ -139,5 +140,6 @@ export class LiveStroke {
 
   dispose() {
     this.chains.forEach((chain) => chain.dispose());
+    this.painter.dispose();
   }
 }

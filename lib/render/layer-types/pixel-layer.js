@@ -1,4 +1,5 @@
 import {createBounds, expandBounds, uniteBounds} from '../../geometry';
+import {runTaskSync} from '../../runtime';
 import {drawOperationTiles} from '../operations/operation-tiles';
 import {
   getOperationBounds,
@@ -9,6 +10,7 @@ import {beginLayer} from '../skia';
 
 // A layer with more operations is drawn from its own tile cache.
 const MAX_REPLAYED_OPERATION_COUNT = 8;
+const PAINTED_LAYER_KEY = 'paintedLayer';
 
 function getBounds(layer, context) {
   const baseAsset = context.document.assets.get(layer.params.baseAssetId);
@@ -16,6 +18,34 @@ function getBounds(layer, context) {
     ? createBounds(0, 0, baseAsset.width, baseAsset.height)
     : null;
   return uniteBounds(baseBounds, getOperationIndex(context, layer).getBounds());
+}
+
+function drawPixels(canvas, layer, view) {
+  return layer.payload.operations.size > MAX_REPLAYED_OPERATION_COUNT
+    ? drawOperationTiles(canvas, layer, view, getBounds(layer, view.context))
+    : replayOperations(canvas, layer, view);
+}
+
+/** Every frame of a stroke has the same pixels below it, so they are recorded once. */
+function* drawRecordedPixels(canvas, layer, view) {
+  const {context, scale, bounds} = view;
+  const promises = [];
+  canvas.drawPicture(
+    context.getPicture(
+      {
+        key: PAINTED_LAYER_KEY,
+        dependencies: [layer, scale, ...Object.values(bounds)],
+      },
+      (pictureCanvas) =>
+        runTaskSync(drawPixels(pictureCanvas, layer, view), (promise) =>
+          promises.push(promise),
+        ),
+    ),
+  );
+  if (promises.length > 0) {
+    context.pictureCache.delete(PAINTED_LAYER_KEY);
+    yield Promise.all(promises);
+  }
 }
 
 export const pixelLayerType = {
@@ -39,11 +69,11 @@ export const pixelLayerType = {
         expandBounds(view.bounds, 1 / view.scale),
       );
     }
-    if (operationCount > MAX_REPLAYED_OPERATION_COUNT) {
-      yield* drawOperationTiles(canvas, layer, view, getBounds(layer, context));
+    if (liveDrawing) {
+      yield* drawRecordedPixels(canvas, layer, view);
+      yield* liveDrawing.draw(canvas, view);
     } else {
-      yield* replayOperations(canvas, layer, view);
+      yield* drawPixels(canvas, layer, view);
     }
-    if (liveDrawing) yield* liveDrawing.draw(canvas, view);
   },
 };

@@ -9,7 +9,7 @@ import {findSuperpixels} from './superpixels';
 // 1 where it is selected.
 
 /** The long side of the image that segmentSubject expects. */
-export const SUBJECT_IMAGE_SIZE = 288;
+export const SUBJECT_IMAGE_SIZE = 272;
 /** The long side of the image that growRegion expects. */
 export const REGION_IMAGE_SIZE = 200;
 

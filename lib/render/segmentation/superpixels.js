@@ -1,4 +1,4 @@
-const ITERATION_COUNT = 4;
+const ITERATION_COUNT = 3;
 // The color distance that counts as much as one grid step.
 const COMPACTNESS = 12;
 // Shading changes lightness within one object, so it counts less than color.
