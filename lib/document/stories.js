@@ -13,11 +13,18 @@ const sortedParagraphs = new WeakMap();
 function sortParagraphs(paragraphMap) {
   const prefix = [];
   const remainder = [];
-  paragraphMap.forEach((paragraph) => {
-    const isAscending =
-      prefix.length === 0 || paragraph.order > prefix[prefix.length - 1].order;
-    (isAscending ? prefix : remainder).push(paragraph);
-  });
+  // This loop runs over a whole story for each keystroke, so it avoids callbacks.
+  const entries = Array.from(paragraphMap.values());
+  let maxOrder = -Infinity;
+  for (let index = 0; index < entries.length; index += 1) {
+    const paragraph = entries[index];
+    if (paragraph.order > maxOrder) {
+      maxOrder = paragraph.order;
+      prefix.push(paragraph);
+    } else {
+      remainder.push(paragraph);
+    }
+  }
   if (remainder.length === 0) return prefix;
   remainder.sort((first, second) => second.order - first.order);
   const paragraphs = [];

@@ -2,6 +2,8 @@ import {CANVAS_COLORS} from '../../components/canvas-colors';
 import {
   getFrameStory,
   getLayerMatrix,
+  getSpreadLayerIds,
+  getSubtreeIds,
   hasImportedAppearance,
   isRangeEmpty,
 } from '../../document';
@@ -48,12 +50,19 @@ const ARROW_STROKES = [
 /** Returns `{frameId, layout, matrix}` for each frame of a story on `spread` that is laid out. */
 export function listSpreadFrames({context}, spread, storyId) {
   const {document} = context;
-  return document.stories
-    .get(storyId)
-    .frameIds.map((id) => document.layers.get(id))
+  const {frameIds} = document.stories.get(storyId);
+  const layerIds =
+    frameIds.length === 1
+      ? frameIds
+      : getSpreadLayerIds(document, spread).flatMap((id) =>
+          getSubtreeIds(document, id),
+        );
+  return layerIds
+    .map((id) => document.layers.get(id))
     .filter(
-      ({pageId}) =>
-        pageId === spread.id || pageId === spread.pages.at(-1).page.id,
+      ({pageId, params}) =>
+        params.storyId === storyId &&
+        spread.pages.some(({page}) => page.id === pageId),
     )
     .map((layer) => ({
       frameId: layer.id,
