@@ -10,18 +10,19 @@ import {encodePixels} from './pixels';
 export const PHOTO_ID = 'photo';
 
 /**
- * Opens a solid 100 × 100 photo as a premium user. The fake server adds 100 to each of its
+ * Opens a solid photo as a premium user. The fake server adds 100 to each of its
  * channels, or cuts out the oval that fills it.
  */
 export async function openPhoto({
   pixel = [40, 80, 120, 255],
+  size = {width: 100, height: 100},
   fields,
   otherLayers = [],
   createPhoto = createImageLayer,
 } = {}) {
   const app = createApp(await createNodeServices());
   await signInAs(app, TEST_LOGINS.premium);
-  const size = {width: 100, height: 100};
+
   const bytes = encodePixels(app.services.graphics, {
     ...size,
     getPixel: () => pixel,

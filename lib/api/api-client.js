@@ -100,14 +100,14 @@ export function createApiClient({baseUrl, fileTransfer, adapter}) {
         },
       }),
 
-    /** Uploads the PNG at `path`. A slow upload has no time limit, so only `signal` ends it. */
+    /** Uploads the PNG or JPEG at `path`. A slow upload has no time limit, so only `signal` ends it. */
     async createJob({token, path, tool, strength, signal, onProgress}) {
       const data = new FormData();
       data.append('tool', tool);
       data.append('strength', String(strength));
       data.append(
         'image',
-        await fileTransfer.createFormPart(path, 'image/png'),
+        await fileTransfer.createFormPart(path, 'application/octet-stream'),
       );
       return sendRequest('post', '/ai/jobs', {
         token,

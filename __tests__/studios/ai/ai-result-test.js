@@ -185,6 +185,20 @@ describe('cutout', () => {
     ]).toEqual([ORIGINAL, TRANSPARENT]);
   });
 
+  it('fits the mask of a reduced upload to the full image', async () => {
+    const {editor, applyTool} = await openPhoto({
+      size: {width: 40000, height: 8},
+      fields: {transform: [0.0025, 0, 0, 12.5, 0, 0]},
+    });
+
+    await applyTool('cutout', 0);
+
+    expect([
+      await renderPixel(editor, 85, 50),
+      await renderPixel(editor, 97, 3),
+    ]).toEqual([ORIGINAL, TRANSPARENT]);
+  });
+
   it('has a mask that can be painted', async () => {
     const {editor, applyTool} = await openPhoto();
     const {maskId} = await applyTool('cutout', 0);

@@ -4,7 +4,7 @@ import {createMaskSettings, createPixelLayer} from '../schema';
 import {addAsset} from './document';
 import {getPositionAbove, insertLayers} from './layers';
 
-// The feather of a cutout at strength 100, relative to the long side of its image.
+// The feather of a cutout at strength 100, relative to the mean side of its image.
 const MAX_FEATHER_RATIO = 0.008;
 
 /**
@@ -18,7 +18,7 @@ const MAX_FEATHER_RATIO = 0.008;
  */
 
 export function getCutoutFeather({width, height}, strength) {
-  return (strength / 100) ** 2 * MAX_FEATHER_RATIO * Math.max(width, height);
+  return (strength / 100) ** 2 * MAX_FEATHER_RATIO * Math.sqrt(width * height);
 }
 
 export function setAiStrength(draft, {layerId, strength}) {

@@ -18,6 +18,7 @@ import {
 } from '../../geometry';
 import {
   BLUR_EXTENT,
+  ImageFormat,
   decodeImageAsset,
   getRasterSize,
   prepareImageAsset,
@@ -29,6 +30,7 @@ import {UserError, formatByteSize} from '../../runtime';
 import {assertFreeSpace} from '../../storage';
 
 const REDUCED_PIXEL_COUNT = 12e6;
+const JPEG_QUALITY = 95;
 const OPACITY_SAMPLE_SIZE = 256;
 // An upload, a copy of the original and a result, as PNG files.
 const STORED_BYTES_PER_PIXEL = 8;
@@ -98,12 +100,13 @@ function isImageOpaque(graphics, image) {
 }
 
 /**
- * Writes the content of `layer` to `path` as a PNG, without its masks, its effects or the metadata
+ * Writes the content of `layer` to `path`, without its masks, its effects or the metadata
  * of its file. Resolves to the `original` of an AiResult. With `isCopy`, its asset is a new file.
  */
 export async function writeUpload(context, layer, {tool, path, signal}) {
   const {assetStore, document, fileSystem, graphics} = context;
   const grid = getPixelGrid(context, layer);
+  const isPlainImage = layer.type === 'image' && !layer.params.kind;
   const uploadSize = getUploadSize(grid, tool);
   await assertFreeSpace(
     fileSystem,
@@ -128,8 +131,15 @@ export async function writeUpload(context, layer, {tool, path, signal}) {
   const isOpaque = await consumeImage(
     renderContent(uploadSize),
     async (image) => {
-      await fileSystem.writeImage(path, image);
-      return isImageOpaque(graphics, image);
+      const hasNoAlpha = isImageOpaque(graphics, image);
+      // The upload of a cutout only yields a mask, and JPEG is several times faster and smaller.
+      await (tool === 'cutout' && isPlainImage && hasNoAlpha
+        ? fileSystem.writeBytes(
+            path,
+            image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
+          )
+        : fileSystem.writeImage(path, image));
+      return hasNoAlpha;
     },
   );
   const byteSize = await fileSystem.getByteSize(path);
@@ -140,7 +150,7 @@ export async function writeUpload(context, layer, {tool, path, signal}) {
   }
 
   const {matrix} = grid;
-  if (layer.type === 'image' && !layer.params.kind) {
+  if (isPlainImage) {
     return {
       asset: document.assets.get(layer.params.assetId),
       matrix,

@@ -116,7 +116,7 @@ class JobRunner {
       throw new UserError(
         'The layer is hidden or was deleted. Show it, or choose another.',
       );
-    const path = `${TEMPORARY_DIRECTORY}/${id}.png`;
+    const path = `${TEMPORARY_DIRECTORY}/${id}`;
     await fileSystem.makeDirectory(TEMPORARY_DIRECTORY);
     try {
       this.recordStep(

@@ -1,6 +1,7 @@
 import {
   getSpreadLayerIds,
   getSubtreeIds,
+  isImageFrame,
   isLayerReplaced,
   isLayerVisible,
 } from '../../document';
@@ -13,7 +14,7 @@ export function isSourceLayer({document, scene}, layer) {
   return (
     SOURCE_LAYER_TYPES.includes(layer?.type) &&
     !layer.maskSettings &&
-    (layer.type !== 'image' || Boolean(layer.params.assetId)) &&
+    (!isImageFrame(layer) || Boolean(layer.params.assetId)) &&
     isLayerVisible(document, layer.id) &&
     !isLayerReplaced(document, layer.id) &&
     scene.getContentBounds(layer) !== null

@@ -25,7 +25,7 @@ MIN_ESTIMATION_SCALE = 0.25
 # The share of the kernel's width that the blur should fill at the scale of the estimation.
 KERNEL_FILL_RATIO = 0.9
 # It also stands for the error of the kernel, which a noise-free image would otherwise amplify.
-MIN_NOISE_LEVEL = 0.006
+MIN_NOISE_LEVEL = 0.009
 TILE_SIZE = 1000
 
 
