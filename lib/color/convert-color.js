@@ -1,20 +1,23 @@
 import {createColor} from './color-values';
-import {GRAY_PROFILE, SRGB_PROFILE, parseIccProfile} from './icc/profile';
+import {GRAY_PROFILE, SRGB_PROFILE} from './icc/profile';
 import {createColorTransform} from './icc/transform';
+import {loadBundledProfile} from './press-profiles';
 
-/** The CMYK profiles in assets/profiles/. */
-export const PRESS_PROFILES = [
-  {fileName: 'ISOcoated_v2_300_bas.icc', label: 'ISO Coated v2 300%'},
-  {fileName: 'cmyk.icm', label: 'Generic CMYK'},
-];
-
-export const DEFAULT_PRESS_PROFILE = PRESS_PROFILES[0].fileName;
-
-/** Returns the transforms that convertColor needs, as `transforms[sourceSpace][targetSpace]`. */
-export function createColorTransforms(pressProfile) {
+/**
+ * Returns the transforms that convertColor needs, as `transforms[sourceSpace][targetSpace]`. The
+ * options, which a document has as fields, apply to the conversion from RGB to CMYK.
+ */
+export function createColorTransforms(
+  pressProfile,
+  {renderingIntent: intent, blackPointCompensation} = {},
+) {
   return {
+    pressProfile,
     rgb: {
-      cmyk: createColorTransform(SRGB_PROFILE, pressProfile),
+      cmyk: createColorTransform(SRGB_PROFILE, pressProfile, {
+        intent,
+        blackPointCompensation,
+      }),
       gray: createColorTransform(SRGB_PROFILE, GRAY_PROFILE),
     },
     cmyk: {
@@ -28,12 +31,9 @@ export function createColorTransforms(pressProfile) {
   };
 }
 
+/** Resolves to the transforms of the default press profile. */
 export async function loadColorTransforms(loadBundledAsset) {
-  return createColorTransforms(
-    parseIccProfile(
-      await loadBundledAsset(`profiles/${DEFAULT_PRESS_PROFILE}`),
-    ),
-  );
+  return createColorTransforms(await loadBundledProfile(loadBundledAsset));
 }
 
 /** Converts a process color to `space`. A color that is already in `space` is returned as it is. */

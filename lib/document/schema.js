@@ -48,6 +48,8 @@ export function createDocument({
     dpi,
     colorMode,
     iccProfile: DEFAULT_PRESS_PROFILE,
+    renderingIntent: 'relative',
+    blackPointCompensation: true,
     facingPages: false,
     createdAt,
     updatedAt: createdAt,

@@ -2,6 +2,7 @@ export * from './adjustments';
 export * from './blend-modes';
 export * from './brushes';
 export * from './canvas/canvas-renderer';
+export * from './color';
 export * from './compositor';
 export * from './effects/effect-margin';
 export * from './histogram';

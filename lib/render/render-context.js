@@ -1,6 +1,11 @@
 import {LRUCache} from 'lru-cache';
 
-import {convertColor, loadColorTransforms, resolveColor} from '../color';
+import {
+  convertColor,
+  createColorTransforms,
+  loadPressProfile,
+  resolveColor,
+} from '../color';
 import {getAncestorIds, getReplacedLayerIds} from '../document';
 import {areArraysEqual, createResourceRegistry} from '../runtime';
 import {SurfacePool} from './compositor/surface-pool';
@@ -235,6 +240,9 @@ export class RenderContext {
 }
 
 export async function createRenderContext({services, document, assetStore}) {
-  const colorTransforms = await loadColorTransforms(services.loadBundledAsset);
+  const colorTransforms = createColorTransforms(
+    await loadPressProfile({services, assetStore}, document),
+    document,
+  );
   return new RenderContext({services, document, assetStore, colorTransforms});
 }

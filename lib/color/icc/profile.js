@@ -21,11 +21,13 @@ import {readLookupTable} from './lookup-tables';
  * Converts between device components in 0…1 and XYZ relative to D50.
  * @typedef {object} ColorProfile
  * @property {'rgb' | 'cmyk' | 'gray' | 'lab'} space
+ * @property {Uint8Array} [bytes] The file of a parsed profile, which also has a `description`.
  * @property {(components: number[], intent: string) => number[]} convertToXyz
  * @property {(xyz: number[], intent: string) => number[]} convertFromXyz
  */
 
 const HEADER_BYTE_SIZE = 132;
+const MAX_DESCRIPTION_LENGTH = 100;
 const SPACES = {'RGB ': 'rgb', CMYK: 'cmyk', GRAY: 'gray'};
 const TABLE_INDEXES = {perceptual: 0, relative: 1, saturation: 2};
 const XYZ_ENCODING_SCALE = 0xffff / 0x8000;
@@ -34,6 +36,8 @@ function createMatrixProfile(matrix, decodeCurves, encodeCurves) {
   const inverseMatrix = invertMatrix3(matrix);
   return {
     space: 'rgb',
+    matrix,
+    decodeCurves,
     convertToXyz: (rgb) =>
       applyMatrix3(
         matrix,
@@ -114,10 +118,23 @@ function readTagOffsets(view) {
   );
 }
 
-/** Parses an RGB, gray or CMYK profile of ICC version 2 or 4. */
-export function parseIccProfile(bytes) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const tagOffsets = readTagOffsets(view);
+/** Reads a `desc` tag of version 2, in ASCII, or the first record of an `mluc` tag, in UTF-16. */
+function readDescription(view, offset) {
+  const isUnicode = readSignature(view, offset) === 'mluc';
+  const start = offset + (isUnicode ? view.getUint32(offset + 24) : 12);
+  const length = isUnicode
+    ? view.getUint32(offset + 20) / 2
+    : view.getUint32(offset + 8);
+  const codes = createRange(0, Math.min(length, MAX_DESCRIPTION_LENGTH)).map(
+    (index) =>
+      isUnicode
+        ? view.getUint16(start + 2 * index)
+        : view.getUint8(start + index),
+  );
+  return String.fromCharCode(...codes.filter((code) => code >= 32)).trim();
+}
+
+function readTransforms(view, tagOffsets) {
   const space = SPACES[readSignature(view, 16)];
   const readCurveTag = (name) => readCurve(view, tagOffsets.get(name)).evaluate;
   if (space && tagOffsets.has('A2B0')) {
@@ -140,6 +157,26 @@ export function parseIccProfile(bytes) {
   throw new CorruptFileError(
     `ICC profile for "${readSignature(view, 16)}" has no supported transform`,
   );
+}
+
+/** Parses an RGB, gray or CMYK profile of ICC version 2 or 4. */
+export function parseIccProfile(bytes) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  try {
+    const tagOffsets = readTagOffsets(view);
+    return {
+      ...readTransforms(view, tagOffsets),
+      bytes,
+      description: tagOffsets.has('desc')
+        ? readDescription(view, tagOffsets.get('desc'))
+        : '',
+    };
+  } catch (error) {
+    // An offset or count in a damaged profile makes the DataView throw.
+    throw error instanceof CorruptFileError
+      ? error
+      : new CorruptFileError(`ICC profile is invalid: ${error.message}`);
+  }
 }
 
 export const SRGB_PROFILE = createMatrixProfile(

@@ -18,6 +18,10 @@ export const IMAGE_TILE_GUTTER = 1;
 // written to disk only when it has been evicted from memory once.
 const MAX_MEMORY_ONLY_PIXEL_COUNT = 13e6;
 
+export function needsStoredPyramid({width, height}) {
+  return width * height > MAX_MEMORY_ONLY_PIXEL_COUNT;
+}
+
 /** Level 0 has the full size, each further level half of it, and the last at most 32 px. */
 export function getLastLevel({width, height}) {
   return Math.max(0, Math.ceil(Math.log2(Math.max(width, height) / 32)));
@@ -109,7 +113,7 @@ export async function prepareImageAsset(
     height: fullImage.height(),
   };
   const pixelCount = asset.width * asset.height;
-  if (pixelCount <= MAX_MEMORY_ONLY_PIXEL_COUNT) {
+  if (!needsStoredPyramid(asset)) {
     fullImage.dispose();
     return asset;
   }

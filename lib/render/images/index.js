@@ -1,3 +1,3 @@
 export * from './decode-image';
 export * from './draw-image-asset';
-export {prepareImageAsset} from './image-pyramid';
+export {needsStoredPyramid, prepareImageAsset} from './image-pyramid';

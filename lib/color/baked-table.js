@@ -1,0 +1,47 @@
+import {clampNumber} from '../geometry';
+
+const MIN_NORMAL_HALF = 2 ** -14;
+const NODES_PER_STEP = 64;
+
+/**
+ * A color transform sampled on a grid, laid out as an RGBA image of half floats. The first two
+ * inputs run along x and y within a slice, and the third and fourth select the slice.
+ * @typedef {{gridSize: number, width: number, height: number, halves: Uint16Array}} BakedTable
+ */
+
+const floatValue = new Float32Array(1);
+const floatBits = new Uint32Array(floatValue.buffer);
+
+/** Returns the IEEE 754 binary16 bits of a value in 0…1. */
+function encodeHalf(value) {
+  if (value < MIN_NORMAL_HALF) return Math.round(value * 2 ** 24);
+  floatValue[0] = value;
+  // The exponent bias changes from 127 to 15, and the mantissa is rounded from 23 to 10 bits.
+  return (floatBits[0] - (112 << 23) + (1 << 12)) >> 13;
+}
+
+/** A task that returns the BakedTable of `evaluate`, which maps 1 to 4 values in 0…1 to at most 4. */
+export function* bakeTable({inputCount, gridSize}, evaluate) {
+  const width = gridSize ** (inputCount > 2 ? 2 : 1);
+  const height = gridSize ** inputCount / width;
+  const halves = new Uint16Array(4 * width * height);
+  const step = 1 / (gridSize - 1);
+  for (let index = 0; index < width * height; index += 1) {
+    const x = index % width;
+    const y = Math.floor(index / width);
+    const inputs = [
+      (x % gridSize) * step,
+      (y % gridSize) * step,
+      Math.floor(x / gridSize) * step,
+      Math.floor(y / gridSize) * step,
+    ];
+    const outputs = evaluate(inputs.slice(0, inputCount));
+    for (let channel = 0; channel < 4; channel += 1) {
+      halves[4 * index + channel] = encodeHalf(
+        clampNumber(outputs[channel] ?? 1, 0, 1),
+      );
+    }
+    if (index % NODES_PER_STEP === 0) yield;
+  }
+  return {gridSize, width, height, halves};
+}

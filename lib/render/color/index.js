@@ -1,0 +1,2 @@
+export * from './convert-pixels';
+export * from './map-pixels';
