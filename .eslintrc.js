@@ -6,6 +6,7 @@ const ENGINE_DIRECTORIES = [
   'document',
   'text',
   'storage',
+  'codecs',
   'render',
   'formats',
   'api',

@@ -1,3 +1,4 @@
+export * from './camera-color';
 export * from './baked-table';
 export * from './color-spaces';
 export * from './color-values';

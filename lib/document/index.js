@@ -24,6 +24,7 @@ export * from './layer-tree';
 export * from './limits';
 export * from './page-numbers';
 export * from './pixel-selection';
+export * from './raw-schema';
 export * from './schema';
 export * from './spreads';
 export * from './stories';

@@ -1,5 +1,7 @@
 import {jpegFormat, pngFormat} from './raster';
+import {rawFormat} from './raw';
 import {svgFormat} from './svg';
+import {tiffFormat} from './tiff';
 
 /**
  * A format's code is loaded on first use. `load()` resolves to a module with `importDocument` or
@@ -15,7 +17,13 @@ import {svgFormat} from './svg';
  */
 
 /** The first importer that matches a file reads it. */
-export const FORMATS = [pngFormat, jpegFormat, svgFormat];
+export const FORMATS = [
+  pngFormat,
+  jpegFormat,
+  rawFormat,
+  tiffFormat,
+  svgFormat,
+];
 
 export const IMPORT_FORMATS = FORMATS.filter(({importer}) => importer);
 export const EXPORT_FORMATS = FORMATS.filter(({exporter}) => exporter);

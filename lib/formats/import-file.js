@@ -30,7 +30,7 @@ async function identifyFormat(reader) {
 
 /**
  * Copies a picked file into `assetStore` and converts it. Resolves to the document, which is not
- * stored yet. `options` goes to the importer.
+ * stored yet. `options` goes to the importer, which can pass `{jpegBytes, orientation}` to `onPreview`.
  */
 export async function readDocument({
   services,
@@ -39,6 +39,7 @@ export async function readDocument({
   options = {},
   signal,
   onProgress = () => {},
+  onPreview,
 }) {
   const {fileSystem} = services;
   const assertImportSpace = () =>
@@ -64,6 +65,7 @@ export async function readDocument({
       options,
       signal,
       onProgress,
+      onPreview,
     });
     throwIfCancelled(signal);
     if (!document.assets.has(sourceAsset.id)) {

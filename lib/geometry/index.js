@@ -14,3 +14,4 @@ export * from './units';
 export * from './polygon';
 export * from './shape-recognition';
 export * from './tone-curve';
+export * from './orientation';

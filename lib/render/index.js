@@ -17,6 +17,7 @@ export * from './operations/replay';
 export * from './operations/sampling';
 export * from './operations/smudge';
 export * from './operations/stored-tiles';
+export * from './raw';
 export * from './render-context';
 export * from './render-image';
 export * from './render-layer-image';

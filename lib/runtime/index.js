@@ -1,5 +1,6 @@
 export * from './arrays';
 export * from './byte-size';
+export * from './bytes';
 export * from './errors';
 export * from './ids';
 export * from './resource-registry';

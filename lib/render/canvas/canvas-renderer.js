@@ -46,7 +46,11 @@ export class CanvasRenderer {
     });
     this.viewport = null;
     this.tileScale = null;
-    this.viewOptions = {showsMasters: false, getDisplayOpacity: null};
+    this.viewOptions = {
+      showsMasters: false,
+      clippingLayerId: null,
+      getDisplayOpacity: null,
+    };
     this.liveComposite = null;
     this.liveDrawing = null;
     /** Committed drawings that no tile shows yet. */
@@ -238,6 +242,7 @@ export class CanvasRenderer {
   getPassOptions() {
     return {
       getDisplayOpacity: this.viewOptions.getDisplayOpacity,
+      clippingLayerId: this.viewOptions.clippingLayerId,
       onLayerError: this.onLayerError,
     };
   }

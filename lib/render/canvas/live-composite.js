@@ -15,6 +15,21 @@ import {drawTiles, listTiles} from './tiles';
 // Skia rasterizes nested picture shaders recursively, and deeper nesting overflows its stack.
 const MAX_PICTURE_SNAPSHOT_COUNT = 5;
 
+/** The result is read back, because a frame cannot hold a texture. */
+function* drawThroughSurface(context, canvas, bounds, draw) {
+  const target = new SurfaceTarget(context, bounds);
+  try {
+    yield* draw(target);
+    canvas.drawImage(
+      target.scope.add(target.readImage()),
+      bounds.minX,
+      bounds.minY,
+    );
+  } finally {
+    target.dispose();
+  }
+}
+
 /** Draws a spread in each frame of an interaction, from cached segments and live layers. */
 export class LiveComposite {
   constructor(context, tileCache, {spread, activeIds}) {
@@ -105,6 +120,10 @@ export class LiveComposite {
           );
         else yield* drawItems(pass, target, itemLists[index]);
       }
+    }
+    if (usesSurfaces) {
+      yield* drawThroughSurface(context, canvas, bounds, drawSegments);
+      return;
     }
     const readsBackdrop = itemLists
       .flat()

@@ -29,6 +29,7 @@ import {createCanvasTarget} from './render-targets';
  * @property {boolean} [isLive] The task runs without waiting for the promises that it yields.
  * @property {{layerId: string, draw: Function}} [liveDrawing] A paint operation in progress.
  * @property {(layer: object) => number} [getDisplayOpacity] Dims or hides layers in this pass only.
+ * @property {string} [clippingLayerId] A RAW layer that marks its clipped pixels.
  * @property {(layer: object, error: Error) => void} [onLayerError] Without it, an error is thrown.
  */
 
@@ -210,6 +211,8 @@ function* drawLeafContent(pass, canvas, item, bounds) {
         scale: getMatrixScale(matrix),
         pageIndex,
         isLive,
+        createTarget: pass.createTarget,
+        clippingLayerId: pass.clippingLayerId,
         liveDrawing: liveDrawing?.layerId === layer.id ? liveDrawing : null,
       });
     }

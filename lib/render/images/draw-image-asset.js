@@ -38,7 +38,7 @@ function findLoadedLevel(context, asset, visibleBounds, idealLevel) {
 }
 
 /** Extends a cell past the edges of the image, which the anti-aliased clip then trims. */
-function extendOuterEdges(bounds, levelBounds, margin) {
+export function extendOuterEdges(bounds, levelBounds, margin) {
   return {
     minX: bounds.minX === 0 ? -margin : bounds.minX,
     minY: bounds.minY === 0 ? -margin : bounds.minY,

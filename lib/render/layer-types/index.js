@@ -13,6 +13,7 @@ import {vectorLayerType} from './vector-layer';
  * @property {number} scale Device pixels per unit.
  * @property {number} pageIndex The page that shows the layer, or -1 on a master spread.
  * @property {boolean} isLive A yielded promise is not awaited, and a new frame follows it.
+ * @property {(bounds: Bounds) => RenderTarget} createTarget For intermediate images.
  * @property {object | null} liveDrawing The paint operation in progress on this layer.
  */
 

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {IMPORT_FORMATS, importFile} from '../../formats';
 import {useApp, useRouter} from '../../stores';
+import ImportPreview from './ImportPreview';
 
 const FORMAT_LIST = IMPORT_FORMATS.map(({label}) => label).join(', ');
 
@@ -23,16 +24,27 @@ export default function ImportScreen() {
       'The file could not be imported. Check your free storage and try again.',
     );
   const [fileName, setFileName] = useState(null);
+  const [preview, setPreview] = useState(null);
   const [importedDocument, setImportedDocument] = useState(null);
   const openDocument = (document, layerId) =>
     replaceRoute('editor', {documentId: document.id, layerId});
 
   async function importFrom(pickFile) {
     setFileName(null);
+    setPreview(null);
     const document = await startTask(async (request) => {
       const file = await pickFile();
       setFileName(file?.name);
-      return file && importFile({...request, services, repository, file});
+      return (
+        file &&
+        importFile({
+          ...request,
+          services,
+          repository,
+          file,
+          onPreview: setPreview,
+        })
+      );
     });
     if (document?.importReport.length === 0) openDocument(document);
     else setImportedDocument(document);
@@ -64,6 +76,7 @@ export default function ImportScreen() {
   return (
     <Screen title="Import">
       {errorMessage && <ErrorNotice message={errorMessage} />}
+      {isRunning && preview && <ImportPreview preview={preview} />}
       {isRunning && fileName ? (
         <ProgressView
           label={`Importing ${fileName}`}

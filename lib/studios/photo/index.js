@@ -1,7 +1,9 @@
+import {isRawLayer} from '../../document';
 import {moveTool} from '../../editor';
 import {textTool} from '../../editor/text';
 import AdjustmentSection from './adjustments/AdjustmentSection';
 import AdjustmentsPanel from './adjustments/AdjustmentsPanel';
+import DevelopButton from './develop/DevelopButton';
 import {PHOTO_TOOLS} from './photo-tools';
 import SelectionBar from './selection/SelectionBar';
 import {drawSelectionOutline} from './selection/selection-overlay';
@@ -12,7 +14,9 @@ export const photoStudio = {
   icon: 'image-outline',
   tools: [moveTool, ...PHOTO_TOOLS, textTool],
   drawOverlay: drawSelectionOutline,
+  CanvasOverlay: DevelopButton,
   SharedCanvasOverlay: SelectionBar,
+  describeLayer: (layer) => (isRawLayer(layer) ? 'RAW photo' : null),
   panels: [
     {
       label: 'Adjustments',

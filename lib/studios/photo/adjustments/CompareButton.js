@@ -1,20 +1,34 @@
 import {IconButton} from '../../../components';
-import {locatePage, updateLayer} from '../../../document';
+import {
+  DEFAULT_DEVELOP_SETTINGS,
+  isRawLayer,
+  locatePage,
+  updateLayer,
+} from '../../../document';
 import {useEditor} from '../../../editor';
 
 function previewOriginal(editor) {
   const document = editor.getDocument();
-  const edits = [...document.layers.values()].filter(
-    ({type, params, pageId}) =>
-      (type === 'adjustment' || type === 'ai-result' || params.isRetouch) &&
+  const layers = [...document.layers.values()].filter(
+    ({pageId}) =>
       locatePage(document, pageId).spread === editor.getActiveSpread(),
   );
-  editor.preview((draft) =>
-    edits.forEach(({id}) => updateLayer(draft, {layerId: id, visible: false})),
+  const edits = layers.filter(
+    ({type, params}) =>
+      type === 'adjustment' || type === 'ai-result' || params.isRetouch,
   );
+  editor.preview((draft) => {
+    edits.forEach(({id}) => updateLayer(draft, {layerId: id, visible: false}));
+    layers.filter(isRawLayer).forEach(({id, params}) =>
+      updateLayer(draft, {
+        layerId: id,
+        params: {...params, settings: DEFAULT_DEVELOP_SETTINGS},
+      }),
+    );
+  });
 }
 
-/** Hides the adjustments, filters and retouching of the spread while it is held. */
+/** Shows the spread without its adjustments, retouching and develop settings while it is held. */
 export default function CompareButton() {
   const editor = useEditor();
   return (
