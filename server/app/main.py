@@ -7,6 +7,7 @@ import kombu.exceptions
 import redis
 import sqlalchemy.exc
 from fastapi import FastAPI, Request, status
+from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -41,6 +42,12 @@ async def handle_outage(request: Request, error: Exception) -> JSONResponse:
     )
 
 
+async def handle_invalid_request(request: Request, error: RequestValidationError) -> JSONResponse:
+    """The default handler repeats the input, which fails if that is not valid Unicode."""
+    detail = [{key: issue[key] for key in ("loc", "msg", "type")} for issue in error.errors()]
+    return JSONResponse({"detail": detail}, status.HTTP_422_UNPROCESSABLE_CONTENT)
+
+
 def create_routes(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Returns the API without its services, which is enough to generate the OpenAPI file."""
     app = FastAPI(
@@ -50,6 +57,7 @@ def create_routes(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         max_body_size=MAX_JSON_BYTES,
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
+        exception_handlers={RequestValidationError: handle_invalid_request},
     )
     for module in (auth, account, job_uploads, jobs, health):
         app.include_router(module.router)

@@ -35,6 +35,13 @@ def test_malformed_email_is_rejected(client, email):
     assert client.post("/auth/code", json={"email": email}).status_code == 422
 
 
+@pytest.mark.parametrize("body", [rb'{"email": "\ud800@example.com"}', b"{"])
+def test_malformed_body_is_422(client, body):
+    headers = {"Content-Type": "application/json"}
+
+    assert client.post("/auth/code", content=body, headers=headers).status_code == 422
+
+
 def test_reply_does_not_reveal_whether_an_account_exists(client):
     sign_in(client)
 

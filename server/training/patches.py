@@ -1,11 +1,19 @@
 """Pairs of noisy and clean patches. Values are float32 RGB in [0, 1]."""
 
+from typing import NamedTuple
+
 import cv2
 import numpy as np
 
 PATCH_SIZE = 64
-WHITE_NOISE_PROBABILITY = 0.7
 LUMA_WEIGHTS = np.array([[0.299], [0.587], [0.114]], np.float32)
+
+
+class NoiseMix(NamedTuple):
+    white_probability: float
+    # Gray grain resembles texture, so too much of it teaches the network to erase foliage.
+    gray_grain_probability: float
+    gray_grain_gain: float
 
 
 def blur_image(image, sigma):
@@ -51,15 +59,16 @@ def add_white_noise(clean, random):
     return convert_to_bytes(clean + random.standard_normal(clean.shape, np.float32) * sigma / 255)
 
 
-def add_camera_noise(clean, random):
+def add_camera_noise(clean, mix, random):
     """Adds signal-dependent, correlated noise with coarse chroma, then usually JPEG artifacts."""
     grain_sigma = random.uniform(0.3, 1.1)
     noise = create_noise(3, grain_sigma, random)
-    if random.random() < 0.6:
+    if random.random() < mix.gray_grain_probability:
         coarse = create_noise(3, random.uniform(1, 3), random)
         noise *= random.uniform(0, 0.7)
         noise += create_noise(1, grain_sigma, random) * random.uniform(0.4, 0.9)
         noise += (coarse - coarse @ LUMA_WEIGHTS) * random.uniform(0, 0.7)
+        noise *= mix.gray_grain_gain
     noise *= (2 * clean + 0.1) ** random.uniform(-0.3, 0.5)
     noisy = convert_to_bytes(clean + noise * random.uniform(1, 24) / 255)
     if random.random() < 0.3:
@@ -69,13 +78,13 @@ def add_camera_noise(clean, random):
     return cv2.imdecode(encoded, cv2.IMREAD_COLOR_RGB)
 
 
-def add_noise(clean, random):
-    is_white = random.random() < WHITE_NOISE_PROBABILITY
-    noisy = add_white_noise(clean, random) if is_white else add_camera_noise(clean, random)
+def add_noise(clean, mix, random):
+    is_white = random.random() < mix.white_probability
+    noisy = add_white_noise(clean, random) if is_white else add_camera_noise(clean, mix, random)
     return noisy.astype(np.float32) / 255
 
 
-def create_batch(images, batch_size, random):
+def create_batch(images, batch_size, mix, random):
     """Returns (noisy, clean) as NHWC arrays."""
     clean = [augment_colors(crop_patch(images, random), random) for _ in range(batch_size)]
-    return np.stack([add_noise(patch, random) for patch in clean]), np.stack(clean)
+    return np.stack([add_noise(patch, mix, random) for patch in clean]), np.stack(clean)

@@ -13,12 +13,16 @@ from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 from clean_images import create_dead_leaves_image, load_photos
 from muon import Muon
 from network import Denoiser
-from patches import PATCH_SIZE, create_batch
+from patches import PATCH_SIZE, NoiseMix, create_batch
 
 BATCH_SIZE = 12
 DEAD_LEAVES_IMAGE_COUNT = 250
 PHOTO_REPEAT_COUNT = 6
 WARMUP_STEPS = 100
+# Training starts mostly on white noise, and moves to the harder camera noise.
+EARLY_NOISE_MIX = NoiseMix(white_probability=0.7, gray_grain_probability=0.6, gray_grain_gain=1)
+LATE_NOISE_MIX = NoiseMix(white_probability=0.4, gray_grain_probability=0.35, gray_grain_gain=0.55)
+LATE_PHASE_PROGRESS = 0.42
 CHECKPOINT_INTERVAL_STEPS = 1000
 # Added to each patch's mean squared error, so that almost clean patches do not dominate the loss.
 ERROR_FLOOR = 3e-4
@@ -85,7 +89,8 @@ def train_model(model, images, duration_seconds, output_path, random):
     while (progress := (time.process_time() - start_time) / duration_seconds) < 1:
         step = len(losses) + 1
         scale_learning_rates(optimizers, min(step / WARMUP_STEPS, 1 - progress))
-        batch = create_batch(images, BATCH_SIZE, random)
+        noise_mix = EARLY_NOISE_MIX if progress < LATE_PHASE_PROGRESS else LATE_NOISE_MIX
+        batch = create_batch(images, BATCH_SIZE, noise_mix, random)
         losses.append(run_training_step(model, optimizers, batch))
         average.update_parameters(model)
         if step % CHECKPOINT_INTERVAL_STEPS == 0:

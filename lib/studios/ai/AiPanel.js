@@ -35,7 +35,8 @@ export default function AiPanel() {
     if (access !== 'offline') refreshAccount();
   }, [access, refreshAccount]);
 
-  if (!job || job.state === 'cancelled') {
+  const isResultLocked = job?.state === 'done' && access === 'locked';
+  if (!job || job.state === 'cancelled' || isResultLocked) {
     return (
       <Panel title="AI Studio">
         <SegmentedControl

@@ -100,7 +100,7 @@ def weigh_edges(gradients: FloatArray, kernel_size: int) -> FloatArray:
     )
     coherence = np.hypot(vertical, horizontal) / (magnitude + 0.5 / side**2)
     is_reliable = coherence >= np.median(coherence)
-    return cv2.GaussianBlur(is_reliable.astype(np.float32), (0, 0), side / 3)
+    return np.asarray(cv2.GaussianBlur(is_reliable.astype(np.float32), (0, 0), side / 3))
 
 
 def refine_kernel(image: FloatArray, kernel: FloatArray, edge_costs: list[float]) -> FloatArray:
