@@ -56,7 +56,7 @@ export function readImageLayout(directory) {
     .map((offset, index) => {
       const end =
         offset +
-        (byteCounts[index] ?? Math.max(0, directory.bytes.length - offset));
+        (byteCounts[index] || Math.max(0, directory.bytes.length - offset));
       if (end > directory.bytes.length)
         throw new CorruptFileError(
           `TIFF chunk ${index} ends at ${end}, past the file`,

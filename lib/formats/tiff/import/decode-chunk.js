@@ -2,10 +2,12 @@ import {unzlibSync} from 'fflate';
 import UTIF from 'utif2';
 
 import {decodeHalfFloat} from '../../../codecs/half-float';
+import {decompressPackBits} from '../../../codecs/pack-bits';
 import {decodeJpegChunk} from '../../../codecs/raw/sensor-samples';
 import {unpackSamples} from '../../../codecs/tiff/chunks';
 import {TAGS} from '../../../codecs/tiff/directory';
-import {CorruptFileError, UserError, createDataView} from '../../../runtime';
+import {decompressLzw} from '../../../codecs/tiff/lzw';
+import {UserError, createDataView} from '../../../runtime';
 
 export const JPEG_COMPRESSION = 7;
 
@@ -53,7 +55,7 @@ function decompressWithUtif(
   return image.data;
 }
 
-function decompressChunk(
+function* decompressChunk(
   {width, height, ...chunk},
   rowByteSize,
   {directory, compression},
@@ -74,23 +76,10 @@ function decompressChunk(
       faxOptions: directory.getNumber(TAGS.faxOptions) ?? 0,
     });
   }
-  // An LZW stream starts with the clear code, whose bits the 1988 variant has in reverse.
-  if (compression === LZW_COMPRESSION && bytes[0] !== 0x80) {
-    throw bytes[0] === 0 && bytes[1] & 1
-      ? createCompressionError('old-style LZW')
-      : new CorruptFileError('LZW stream has no clear code');
-  }
-  if (
-    compression === LZW_COMPRESSION ||
-    compression === PACK_BITS_COMPRESSION
-  ) {
-    return decompressWithUtif(bytes, {
-      width: rowByteSize,
-      height,
-      bitDepth: 8,
-      compression,
-    });
-  }
+  if (compression === LZW_COMPRESSION)
+    return yield* decompressLzw(bytes, rowByteSize * height);
+  if (compression === PACK_BITS_COMPRESSION)
+    return decompressPackBits(bytes, new Uint8Array(rowByteSize * height));
   throw createCompressionError(
     UNSUPPORTED_COMPRESSIONS[compression] ?? 'an unusual',
   );
@@ -160,6 +149,7 @@ function prependJpegTables(bytes, tables) {
 export function* decodeTiffChunk(chunk, writeRow, options) {
   const {directory, compression, bitDepth, isIndexed} = options;
   if (compression === JPEG_COMPRESSION) {
+    if (bitDepth !== 8) throw createCompressionError(`${bitDepth}-bit JPEG`);
     yield* decodeJpegChunk(
       {
         ...chunk,
@@ -183,7 +173,7 @@ export function* decodeTiffChunk(chunk, writeRow, options) {
     sampleFormat: directory.getNumber(TAGS.sampleFormat),
   };
   const rowByteSize = Math.ceil((format.count * bitDepth) / 8);
-  const bytes = decompressChunk(chunk, rowByteSize, options);
+  const bytes = yield* decompressChunk(chunk, rowByteSize, options);
   for (let rowIndex = 0; rowIndex < chunk.height; rowIndex += 1) {
     writeRow({
       row: readRow(

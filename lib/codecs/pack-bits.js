@@ -1,0 +1,26 @@
+/** Fills `output` from a PackBits stream, and returns it. */
+export function decompressPackBits(bytes, output) {
+  for (
+    let offset = 0, length = 0;
+    offset < bytes.length && length < output.length;
+  ) {
+    const header = bytes[offset];
+    offset += 1;
+    if (header < 128) {
+      output.set(
+        bytes.subarray(
+          offset,
+          offset + Math.min(header + 1, output.length - length),
+        ),
+        length,
+      );
+      offset += header + 1;
+      length += header + 1;
+    } else if (header > 128) {
+      output.fill(bytes[offset], length, length + 257 - header);
+      offset += 1;
+      length += 257 - header;
+    }
+  }
+  return output;
+}
