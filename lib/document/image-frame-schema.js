@@ -16,6 +16,7 @@ import {getLayerMatrix} from './spreads';
  * Returns an image layer that is cropped to `subpaths`, or to a rectangle of `width` × `height`.
  * `contentTransform` maps image pixels to layer coordinates. A null `assetId` is an empty frame.
  * `missingLinkName` names a linked file that was not found; `assetId` is then its preview, if any.
+ * `missingLinkSize` is the size of that file in the coordinates that `contentTransform` maps from.
  */
 export function createImageFrameLayer({
   width,
@@ -26,6 +27,7 @@ export function createImageFrameLayer({
   assetId = null,
   contentTransform = IDENTITY_MATRIX,
   missingLinkName = null,
+  missingLinkSize = null,
   fill = null,
   stroke = null,
   fillRule = 'nonzero',
@@ -39,6 +41,7 @@ export function createImageFrameLayer({
       assetId,
       contentTransform,
       missingLinkName,
+      missingLinkSize,
       fill,
       stroke,
       fillRule,

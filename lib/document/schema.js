@@ -51,6 +51,7 @@ export function createDocument({
     renderingIntent: 'relative',
     blackPointCompensation: true,
     facingPages: false,
+    startsOnLeftPage: false,
     createdAt,
     updatedAt: createdAt,
     thumbnailPath: 'thumbnail.png',
@@ -115,6 +116,15 @@ export function createGroupLayer(fields) {
     blendMode: 'passThrough',
     ...fields,
   });
+}
+
+/** Returns a group that only organizes its children, as a named layer of a layout does. A tap selects a child. */
+export function createContainerLayer(fields) {
+  return createGroupLayer({...fields, params: {kind: 'container'}});
+}
+
+export function isContainerLayer({type, params}) {
+  return type === 'group' && params.kind === 'container';
 }
 
 /** `baseAssetId` is an image drawn at the layer's origin, below its operations. */

@@ -50,14 +50,19 @@ function arrangeSpreads(pages, {isMaster, startsSpread, getSpineX}) {
   return spreads;
 }
 
-function createLayout({pages, masterPages, facingPages}) {
+/** The first of facing pages is a right-hand page, unless `startsOnLeftPage` is set. */
+export function isLeftPage({facingPages, startsOnLeftPage}, pageIndex) {
+  return facingPages && pageIndex % 2 === (startsOnLeftPage ? 0 : 1);
+}
+
+function createLayout(document) {
+  const {pages, masterPages, facingPages} = document;
   const getCenterX = (spread) => spread.width / 2;
-  // The first of facing pages is a right-hand page.
-  const getFacingSpineX = (spread) =>
-    spread.index === 0 ? 0 : spread.pages[0].page.width;
+  const getFacingSpineX = ({pages: [{page, pageIndex}]}) =>
+    isLeftPage(document, pageIndex) ? page.width : 0;
   const spreads = arrangeSpreads(pages, {
     isMaster: false,
-    startsSpread: (page, index) => !facingPages || index % 2 === 1,
+    startsSpread: (page, index) => !facingPages || isLeftPage(document, index),
     getSpineX: facingPages ? getFacingSpineX : getCenterX,
   });
   const masterSpreads = arrangeSpreads(masterPages, {

@@ -28,6 +28,7 @@ const CHARACTER_DEFAULTS = {
   baselineShift: 0,
   horizontalScale: 1,
   rotationDeg: 0,
+  placeholderSize: null,
 };
 
 const PARAGRAPH_DEFAULTS = {

@@ -9,6 +9,9 @@ export const LINE_BREAK = '\u2028';
 /** A Unicode noncharacter that is shown as the number of its page. */
 export const PAGE_NUMBER_FIELD = '\ufdd0';
 
+/** Keeps the `placeholderSize` of its format free in a line, for an object that was anchored there. */
+export const OBJECT_PLACEHOLDER = '\ufffc';
+
 /** Returns typed, pasted or placed text with `\n` between paragraphs, and no other control code than tab. */
 export function normalizeStoryText(text) {
   return text

@@ -73,13 +73,25 @@ export function findWrapLayers(document, spread, wrapIdsByPageId) {
   });
 }
 
+function expandSides(
+  {minX, minY, maxX, maxY},
+  {top = 0, right = 0, bottom = 0, left = 0} = {},
+) {
+  return {
+    minX: minX - left,
+    minY: minY - top,
+    maxX: maxX + right,
+    maxY: maxY + bottom,
+  };
+}
+
 function createObstacle(
   document,
   {id, offsetX},
   {spreadToFrame, getLayerOutline},
 ) {
   const layer = document.layers.get(id);
-  const {mode, offset} = layer.textWrap;
+  const {mode, offset, sideOffsets} = layer.textWrap;
   const outline = isLayerVisible(document, id) ? getLayerOutline(layer) : [];
   const outlineBounds = getSubpathsBounds(outline);
   if (!outlineBounds) return null;
@@ -91,7 +103,11 @@ function createObstacle(
     ),
     mode === 'shape'
       ? outline
-      : [createPolygonSubpath(getBoundsCorners(outlineBounds))],
+      : [
+          createPolygonSubpath(
+            getBoundsCorners(expandSides(outlineBounds, sideOffsets)),
+          ),
+        ],
   ).map((subpath) => sampleSubpath(subpath, OUTLINE_STEP_COUNT));
   return {
     polygons,

@@ -1,6 +1,6 @@
 import {LineBreaker} from 'linebreak';
 
-import {LINE_BREAK} from '../document';
+import {LINE_BREAK, OBJECT_PLACEHOLDER} from '../document';
 import {shapeText} from './shaping';
 
 /**
@@ -67,6 +67,24 @@ export function createBlankPiece({kind, style, level, text = '', width = 0}) {
     level,
     glyphs: [{id: null, advance: width, x: 0, y: 0, text, length: text.length}],
   });
+}
+
+/** A placeholder stands on the baseline. With automatic leading, its line grows to hold it. */
+function createPlaceholderPiece(style, level) {
+  const {format, descent} = style;
+  const {width, height} = format.placeholderSize ?? {width: 0, height: 0};
+  const piece = createBlankPiece({
+    kind: 'word',
+    text: OBJECT_PLACEHOLDER,
+    width,
+    level,
+    style: {
+      ...style,
+      ascent: height,
+      leading: format.leading ?? Math.max(style.leading, height + descent),
+    },
+  });
+  return {...piece, breaksAfter: true};
 }
 
 function shapePiece({
@@ -186,6 +204,8 @@ export function* createTokenPieces(typesetter, token, {style, level}) {
       }),
     ];
   }
+  if (token === OBJECT_PLACEHOLDER)
+    return [createPlaceholderPiece(style, level)];
   if (token === ' ') {
     return [
       shapePiece({

@@ -104,6 +104,13 @@ export class TextEngine {
     }
   }
 
+  /** For an importer, which changes a document in place: takes added or changed layers into account. */
+  refreshLayers(layerIds) {
+    layerIds.forEach((id) => this.geometries.delete(id));
+    this.flows = new Map();
+    this.indexLayers(layerIds);
+  }
+
   indexLayers(changedLayerIds) {
     const {layers} = this.document;
     for (const id of changedLayerIds) {

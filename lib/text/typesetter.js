@@ -15,7 +15,7 @@ import {createRunStyle} from './run-style';
  * @typedef {{paragraph: object, format: object, isRtl: boolean, pieces: Piece[], composedLines: Map, findHyphens: Function | null}} ShapedParagraph
  */
 
-const TOKEN_PATTERN = /[^ \t\u2028\ufdd0]+|[^]/g;
+const TOKEN_PATTERN = /[^ \t\u2028\ufdd0\ufffc]+|[^]/g;
 const MAX_CACHED_TOKEN_LENGTH = 40;
 
 /** Splits the text of a span, which starts at `start` in its paragraph, into `{text, level}`. */

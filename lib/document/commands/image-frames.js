@@ -12,6 +12,8 @@ import {getFittedTransform} from '../image-frame-schema';
 import {addAsset} from './document';
 
 const MATRIX_TOLERANCE = 1e-6;
+// A small preview has the proportions of its image only to within a pixel.
+const ASPECT_RATIO_TOLERANCE = 0.05;
 
 function getFrame(draft, layerId) {
   const {layers, assets} = getBaseState(draft);
@@ -33,11 +35,33 @@ export function setFrameImage(draft, {layerId, asset}) {
   Object.assign(draft.layers.get(layerId).params, {
     assetId: asset.id,
     missingLinkName: null,
+    missingLinkSize: null,
     contentTransform: getFittedTransform(
       getFrame(draft, layerId).subpaths,
       asset,
       'fill',
     ),
+  });
+}
+
+/**
+ * Gives `asset` to a frame with a missing link, and to all others that miss the same file. An image
+ * with the proportions of that file keeps its position and crop, and another fills the frame.
+ */
+export function relinkFrameImages(draft, {layerId, asset}) {
+  const {layers} = getBaseState(draft);
+  const {missingLinkName} = layers.get(layerId).params;
+  layers.forEach(({id, params}) => {
+    if (params.missingLinkName !== missingLinkName) return;
+    setFrameImage(draft, {layerId: id, asset});
+    if (!params.missingLinkSize) return;
+    const scaleX = params.missingLinkSize.width / asset.width;
+    const scaleY = params.missingLinkSize.height / asset.height;
+    if (Math.abs(scaleX / scaleY - 1) < ASPECT_RATIO_TOLERANCE)
+      draft.layers.get(id).params.contentTransform = multiplyMatrices(
+        params.contentTransform,
+        createScale(scaleX, scaleY),
+      );
   });
 }
 

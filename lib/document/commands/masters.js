@@ -3,8 +3,8 @@ import {getBaseState} from '../drafts';
 import {createFragment, insertFragment, renewFragmentIds} from '../fragments';
 import {getChildIds} from '../layer-tree';
 import {createPage} from '../schema';
-import {locatePage} from '../spreads';
-import {clearPages, getMasterSideId, isLeftPage, mirrorMargins} from './pages';
+import {isLeftPage, locatePage} from '../spreads';
+import {clearPages, getMasterSideId, mirrorMargins} from './pages';
 
 // `masterPageId` is either page of a master spread.
 

@@ -4,13 +4,8 @@ import {getBaseState} from '../drafts';
 import {createFragment, insertFragment, renewFragmentIds} from '../fragments';
 import {getChildIds} from '../layer-tree';
 import {assertPageCount} from '../limits';
-import {locatePage} from '../spreads';
+import {isLeftPage, locatePage} from '../spreads';
 import {deleteLayers} from './layers';
-
-/** The first of facing pages is a right-hand page. */
-export function isLeftPage({facingPages}, pageIndex) {
-  return facingPages && pageIndex % 2 === 1;
-}
 
 /** Returns whether a page or master page is to the left of a spine. */
 export function isLeftOfSpine(document, pageId) {
@@ -134,6 +129,12 @@ export function deletePage(draft, {pageIndex}) {
 
 export function setFacingPages(draft, {facingPages}) {
   draft.facingPages = facingPages;
+  arrangePages(draft, listPageEntries(draft));
+}
+
+/** Moves every facing page to the other side of the spine if `startsOnLeftPage` changes. */
+export function setFirstPageSide(draft, {startsOnLeftPage}) {
+  draft.startsOnLeftPage = startsOnLeftPage;
   arrangePages(draft, listPageEntries(draft));
 }
 

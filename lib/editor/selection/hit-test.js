@@ -1,4 +1,9 @@
-import {getAncestorIds, getSiblingIds} from '../../document';
+import {
+  getAncestorIds,
+  getChildIds,
+  getSiblingIds,
+  isContainerLayer,
+} from '../../document';
 import {containsBounds, hasOverlap} from '../../geometry';
 import {getSpreadFrame, hitTestSpread} from '../../render';
 
@@ -29,20 +34,31 @@ export function getSelectableId(editor, layer, {entersSelection = false} = {}) {
   return (
     getAncestorIds(document, layer.id)
       .reverse()
-      .find((id) => !enteredIds.has(id)) ?? layer.id
+      .find(
+        (id) =>
+          !enteredIds.has(id) && !isContainerLayer(document.layers.get(id)),
+      ) ?? layer.id
   );
 }
 
 /** Returns the top-level layers that a marquee touches, except a background that surrounds it. */
 export function findLayersInMarquee(editor, pageId, marqueeBounds) {
   const document = editor.getDocument();
-  return getSiblingIds(document, {pageId}).filter((id) => {
-    const {visible, locked} = document.layers.get(id);
-    const frame = visible && !locked && getSpreadFrame(editor.context, id);
-    return (
-      frame &&
-      hasOverlap(frame, marqueeBounds) &&
-      !containsBounds(frame, marqueeBounds)
-    );
-  });
+  const listMemberIds = (id) => {
+    const layer = document.layers.get(id);
+    return isContainerLayer(layer) && layer.visible && !layer.locked
+      ? getChildIds(document, id)
+      : [id];
+  };
+  return getSiblingIds(document, {pageId})
+    .flatMap(listMemberIds)
+    .filter((id) => {
+      const {visible, locked} = document.layers.get(id);
+      const frame = visible && !locked && getSpreadFrame(editor.context, id);
+      return (
+        frame &&
+        hasOverlap(frame, marqueeBounds) &&
+        !containsBounds(frame, marqueeBounds)
+      );
+    });
 }

@@ -1,6 +1,10 @@
 import {createStore} from 'zustand';
 
-import {fitFrameImage, setFrameImage} from '../../../document';
+import {
+  fitFrameImage,
+  relinkFrameImages,
+  setFrameImage,
+} from '../../../document';
 import {pickImageAsset} from '../../../editor';
 
 /** An editor resource with the shape of new frames: a key of SHAPES, 'rounded' or 'freehand'. */
@@ -12,7 +16,12 @@ export function getImageSourceItems(editor, layerId) {
   const {photoPicker, filePicker} = editor.services;
   async function chooseImage(pickFile) {
     const asset = await pickImageAsset(editor, pickFile);
-    if (asset)
+    if (!asset) return;
+    if (editor.getDocument().layers.get(layerId).params.missingLinkName)
+      editor.execute('Relink image', (draft) =>
+        relinkFrameImages(draft, {layerId, asset}),
+      );
+    else
       editor.execute('Place image', (draft) =>
         setFrameImage(draft, {layerId, asset}),
       );

@@ -11,6 +11,7 @@ import {
   isLeftOfSpine,
   mirrorMargins,
   setFacingPages,
+  setFirstPageSide,
   updatePages,
 } from '../../../document';
 import {useEditor} from '../../../editor';
@@ -130,6 +131,17 @@ export default function PageSetup() {
             changeSetup((draft) => setFacingPages(draft, {facingPages: value}))
           }
         />
+        {facingPages && (
+          <SwitchField
+            label="Start on a left page"
+            value={document.startsOnLeftPage}
+            onChange={(startsOnLeftPage) =>
+              changeSetup((draft) =>
+                setFirstPageSide(draft, {startsOnLeftPage}),
+              )
+            }
+          />
+        )}
       </Section>
     </>
   );
