@@ -13,6 +13,7 @@ export function createColorTransforms(
 ) {
   return {
     pressProfile,
+    convertToNearestInks: createColorTransform(SRGB_PROFILE, pressProfile),
     rgb: {
       cmyk: createColorTransform(SRGB_PROFILE, pressProfile, {
         intent,

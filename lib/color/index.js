@@ -1,5 +1,4 @@
 export * from './camera-color';
-export * from './baked-table';
 export * from './color-spaces';
 export * from './color-values';
 export * from './convert-color';
@@ -7,3 +6,4 @@ export * from './icc/profile';
 export * from './icc/transform';
 export * from './icc/write-profile';
 export * from './press-profiles';
+export * from './print-colors';

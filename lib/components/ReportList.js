@@ -27,7 +27,12 @@ function groupByMessage(report, layers) {
 }
 
 /** Lists report entries by cause. `layers` is the document's Map, and each named layer is a button. */
-export default function ReportList({report, layers, onSelectLayer}) {
+export default function ReportList({
+  report,
+  layers,
+  isWarning = false,
+  onSelectLayer,
+}) {
   const colors = useColors();
   return (
     <View>
@@ -37,9 +42,9 @@ export default function ReportList({report, layers, onSelectLayer}) {
           style={[styles.group, {borderColor: colors.divider}]}>
           <Row style={styles.heading}>
             <Icon
-              source="information-outline"
+              source={isWarning ? 'alert-outline' : 'information-outline'}
               size={18}
-              color={colors.primary}
+              color={isWarning ? colors.error : colors.primary}
             />
             <Label style={styles.message}>{message}</Label>
           </Row>

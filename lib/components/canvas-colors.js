@@ -9,6 +9,8 @@ export const CANVAS_COLORS = {
   frameEdge: '#8a9ba3b3',
   warning: '#c77700',
   maskOverlay: '#ff1654',
+  outOfGamut: '#808080',
+  cropMark: '#000000',
   cropShade: '#00000088',
   paper: '#ffffff',
 };

@@ -18,6 +18,7 @@ export {default as NameDialog} from './NameDialog';
 export {default as NumberField} from './NumberField';
 export {default as PickerField} from './PickerField';
 export {default as PopupMenu} from './PopupMenu';
+export {default as PressProfileField} from './PressProfileField';
 export {default as ProgressView} from './ProgressView';
 export {default as ReportList} from './ReportList';
 export {default as Row} from './Row';

@@ -10,6 +10,7 @@ export * from './commands/layers';
 export * from './commands/masters';
 export * from './commands/operations';
 export * from './commands/pages';
+export * from './commands/swatches';
 export * from './commands/text';
 export * from './commands/text-frames';
 export * from './commands/text-styles';

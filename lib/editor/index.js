@@ -23,3 +23,5 @@ export * from './selection';
 export * from './shapes';
 export {default as SpreadThumbnail} from './thumbnails/SpreadThumbnail';
 export * from './thumbnails/use-thumbnail';
+export {default as ColorPanel} from './color/ColorPanel';
+export * from './color/proof-store';

@@ -1,53 +1,51 @@
-import {createRenderContext} from '../render';
-import {UserError, createId, createRange, throwIfCancelled} from '../runtime';
-import {TEMPORARY_DIRECTORY, assertFreeSpace} from '../storage';
-import {EXPORT_FORMATS} from './format-table';
+import {createColorTransforms} from '../color';
+import {convertToPixels} from '../geometry';
+import {RenderContext, getTextEngine} from '../render';
+import {
+  CancellationError,
+  createId,
+  runTask,
+  throwIfCancelled,
+} from '../runtime';
+import {
+  TEMPORARY_DIRECTORY,
+  assertFreeSpace,
+  loadChosenProfile,
+} from '../storage';
+import {
+  assertExportOptions,
+  getDefaultExportOptions,
+  getExportFormat,
+  resolveExportOptions,
+} from './export-options';
+import {
+  getPageIndexes,
+  listExportRegions,
+  omitUnselectedLayers,
+} from './export-regions';
 import {createSafeFileName} from './shared/file-names';
 import {createZipWriter} from './shared/zip-writer';
 
-/** `pageFrom` and `pageTo` count from 1. A null `pageTo` is the last page. */
-export const DEFAULT_EXPORT_OPTIONS = {
-  format: 'png',
-  pageFrom: 1,
-  pageTo: null,
-  scale: 1,
-  quality: 90,
-  isTransparent: true,
-  textAsOutlines: false,
-};
-
-function getPageIndexes({pages}, {pageFrom, pageTo}) {
-  const lastPage = pageTo ?? pages.length;
-  if (
-    !Number.isInteger(pageFrom) ||
-    !Number.isInteger(lastPage) ||
-    pageFrom < 1 ||
-    pageFrom > lastPage ||
-    lastPage > pages.length
-  ) {
-    throw new UserError(`Choose pages between 1 and ${pages.length}.`);
-  }
-  return createRange(pageFrom - 1, lastPage);
-}
+const PREFLIGHT_PROGRESS_RATIO = 0.3;
 
 /** Writes one file per page into a ZIP archive, for a format that holds a single page. */
 async function exportPageArchive(
   exportDocument,
   extension,
-  {pageIndexes, output, onProgress, ...request},
+  {regions, output, onProgress, ...request},
 ) {
   const zipWriter = createZipWriter(output);
   const report = [];
-  for (const [index, pageIndex] of pageIndexes.entries()) {
+  for (const [index, region] of regions.entries()) {
     const result = await zipWriter.addEntry(
-      `Page ${String(pageIndex + 1).padStart(3, '0')}.${extension}`,
+      `Page ${String(region.pageIndex + 1).padStart(3, '0')}.${extension}`,
       (entryOutput) =>
         exportDocument({
           ...request,
-          pageIndexes: [pageIndex],
+          regions: [region],
+          pageIndexes: [region.pageIndex],
           output: entryOutput,
-          onProgress: (ratio) =>
-            onProgress((index + ratio) / pageIndexes.length),
+          onProgress: (ratio) => onProgress((index + ratio) / regions.length),
         }),
     );
     report.push(...result.report);
@@ -56,45 +54,67 @@ async function exportPageArchive(
   return {report};
 }
 
-/**
- * Exports a document to a temporary file, and resolves to `{path, fileName, mimeType, byteSize,
- * report}`. A failed or cancelled export leaves no file.
- */
-export async function exportFile({
-  services,
-  document,
-  assetStore,
-  options: partialOptions,
-  signal,
-  onProgress = () => {},
-}) {
-  const {fileSystem} = services;
-  const options = {...DEFAULT_EXPORT_OPTIONS, ...partialOptions};
-  const format = EXPORT_FORMATS.find(({id}) => id === options.format);
-  const pageIndexes = getPageIndexes(document, options);
-  await assertFreeSpace(
-    fileSystem,
-    format.exporter.estimateByteSize({document, pageIndexes, options}),
-    'export this document',
+/** Resolves to a context whose document has the selection, bleed and press profile of `options`. */
+async function createExportContext({services, document, assetStore}, options) {
+  const {layerIds, isPrint, profile, bleedMm} = options;
+  const iccProfile = isPrint ? profile : document.iccProfile;
+  const pressProfile = await loadChosenProfile(
+    {services, assetStore},
+    document,
+    iccProfile,
   );
+  const bleed = convertToPixels(bleedMm, 'mm', document.dpi);
+  return new RenderContext({
+    services,
+    assetStore,
+    colorTransforms: createColorTransforms(pressProfile, document),
+    document: {
+      ...(layerIds ? omitUnselectedLayers(document, layerIds) : document),
+      iccProfile,
+      pages: document.pages.map((page) =>
+        page.bleed < bleed ? {...page, bleed} : page,
+      ),
+    },
+  });
+}
 
-  const isArchive = format.exporter.isSinglePage && pageIndexes.length > 1;
+/** A task that lays out the text whose bounds depend on its layout, so that the scene knows them. */
+function* layOutSizedText(context) {
+  for (const {id, type, params, payload} of context.document.layers.values()) {
+    const isLaidOut =
+      type === 'text' && !params.fallbackAssetId && !payload?.importedGlyphRuns;
+    if (isLaidOut && (params.sizing !== 'fixed' || params.path)) {
+      yield* getTextEngine(context).layOutFrame(id);
+      yield;
+    }
+  }
+}
+
+async function confirmPreflight(request, confirmFindings) {
+  const {runPreflight} = await import('./preflight/run-preflight');
+  const findings = await runPreflight(request);
+  if (findings.length > 0 && !(await confirmFindings(findings)))
+    throw new CancellationError();
+}
+
+async function writeExport(format, request) {
+  const {document, fileSystem} = request.context;
+  const isArchive = format.exporter.isSinglePage && request.regions.length > 1;
+  const [extension] = format.extensions;
   const fileName = createSafeFileName(
     document.name,
-    isArchive ? 'zip' : format.extensions[0],
+    isArchive ? 'zip' : extension,
   );
   const directory = `${TEMPORARY_DIRECTORY}/${createId()}`;
   const path = `${directory}/${fileName}`;
   const {exportDocument} = await format.exporter.load();
-  const context = await createRenderContext({services, document, assetStore});
   try {
     await fileSystem.makeDirectory(directory);
     const output = {write: (bytes) => fileSystem.appendBytes(path, bytes)};
-    const request = {context, pageIndexes, options, output, signal, onProgress};
     const {report} = await (isArchive
-      ? exportPageArchive(exportDocument, format.extensions[0], request)
-      : exportDocument(request));
-    throwIfCancelled(signal);
+      ? exportPageArchive(exportDocument, extension, {...request, output})
+      : exportDocument({...request, output}));
+    throwIfCancelled(request.signal);
     return {
       path,
       fileName,
@@ -105,6 +125,62 @@ export async function exportFile({
   } catch (error) {
     await fileSystem.remove(directory);
     throw error;
+  }
+}
+
+/**
+ * Exports a document to a file in a temporary directory of its own, and resolves to `{path,
+ * fileName, mimeType, byteSize, report}`. A failed or cancelled export leaves no file.
+ * With `confirmFindings(findings)`, a print export is preflighted, and goes on if that resolves to true.
+ */
+export async function exportFile({
+  services,
+  document,
+  assetStore,
+  options: partialOptions,
+  signal,
+  onProgress = () => {},
+  confirmFindings,
+}) {
+  const options = resolveExportOptions(document, {
+    ...getDefaultExportOptions(document),
+    ...partialOptions,
+  });
+  assertExportOptions(document, options);
+  const format = getExportFormat(options);
+  const context = await createExportContext(
+    {services, document, assetStore},
+    options,
+  );
+  try {
+    if (!format.isNative) await runTask(layOutSizedText(context), signal);
+    const regions = await listExportRegions(context, options, signal);
+    const pageIndexes = options.layerIds
+      ? [regions[0].pageIndex]
+      : getPageIndexes(document, options);
+    await assertFreeSpace(
+      services.fileSystem,
+      format.exporter.estimateByteSize({
+        document,
+        regions,
+        pageIndexes,
+        options,
+      }),
+      'export this document',
+    );
+    const request = {context, regions, pageIndexes, options, signal};
+    const hasPreflight = options.isPrint && Boolean(confirmFindings);
+    const startRatio = hasPreflight ? PREFLIGHT_PROGRESS_RATIO : 0;
+    if (hasPreflight) {
+      await confirmPreflight(
+        {...request, onProgress: (ratio) => onProgress(ratio * startRatio)},
+        confirmFindings,
+      );
+    }
+    return await writeExport(format, {
+      ...request,
+      onProgress: (ratio) => onProgress(startRatio + ratio * (1 - startRatio)),
+    });
   } finally {
     context.dispose();
   }

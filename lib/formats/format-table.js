@@ -1,3 +1,5 @@
+import {deckleFormat} from './deckle';
+import {pdfFormat} from './pdf';
 import {jpegFormat, pngFormat} from './raster';
 import {rawFormat} from './raw';
 import {svgFormat} from './svg';
@@ -12,17 +14,29 @@ import {tiffFormat} from './tiff';
  * @property {string[]} extensions The first is used for exports.
  * @property {string} mimeType
  * @property {boolean} [isScalable] Its pages have no fixed pixel size.
+ * @property {boolean} [isNative] It holds a whole document, so an import keeps no source file.
  * @property {{matches: (header: Uint8Array, reader) => boolean | Promise<boolean>, load: Function}} [importer]
- * @property {{isSinglePage: boolean, estimateByteSize: Function, load: Function}} [exporter]
+ * @property {Exporter} [exporter]
+ */
+
+/**
+ * @typedef {object} Exporter
+ * @property {boolean} isSinglePage Several pages become a ZIP archive.
+ * @property {string} [description] Shown in the Export screen.
+ * @property {(options) => string[]} [listSettings] Keys of EXPORT_SETTINGS, for the form. The default is `['pages']`.
+ * @property {({document, regions, pageIndexes, options}) => number} estimateByteSize
+ * @property {Function} load Its `exportDocument` resolves to `{report}`, which is shown before saving.
  */
 
 /** The first importer that matches a file reads it. */
 export const FORMATS = [
+  pdfFormat,
   pngFormat,
   jpegFormat,
   rawFormat,
   tiffFormat,
   svgFormat,
+  deckleFormat,
 ];
 
 export const IMPORT_FORMATS = FORMATS.filter(({importer}) => importer);

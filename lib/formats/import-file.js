@@ -68,6 +68,10 @@ export async function readDocument({
       onPreview,
     });
     throwIfCancelled(signal);
+    if (format.isNative) {
+      await assetStore.removeAsset(copiedAsset);
+      return document;
+    }
     if (!document.assets.has(sourceAsset.id)) {
       document.assets.set(sourceAsset.id, sourceAsset);
     }

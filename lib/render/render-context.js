@@ -20,6 +20,11 @@ const IMAGE_CACHE_BYTE_SIZE = 112 * MEGABYTE;
 const PICTURE_CACHE_BYTE_SIZE = 24 * MEGABYTE;
 const DEFAULT_PICTURE_BYTE_SIZE = 1024;
 
+const PRESS_FIELDS = [
+  'iccProfile',
+  'renderingIntent',
+  'blackPointCompensation',
+];
 // A change to one of these document fields can change any pixel.
 const COLOR_FIELDS = ['swatches', 'colorMode', 'iccProfile'];
 const GLOBAL_FIELDS = [...COLOR_FIELDS, 'pages', 'masterPages', 'facingPages'];
@@ -69,6 +74,10 @@ export class RenderContext {
     });
     this.Skia = graphics.Skia;
     this.isPreview = false;
+    /** By `iccProfile`. A profile is loaded before a command chooses it, so that undo and redo need not wait. */
+    this.pressProfiles = new Map([
+      [document.iccProfile, colorTransforms.pressProfile],
+    ]);
     this.scene = new Scene(this);
     this.surfacePool = new SurfacePool(graphics);
     this.resources = createResourceRegistry(this);
@@ -170,6 +179,12 @@ export class RenderContext {
     Object.assign(this, {document, isPreview});
     if (findChangedIds(hasSameStackIndex).length > 0)
       this.scene.invalidateStackIndex();
+    if (changesField(PRESS_FIELDS)) {
+      this.colorTransforms = createColorTransforms(
+        this.pressProfiles.get(document.iccProfile),
+        document,
+      );
+    }
     if (changesField(COLOR_FIELDS)) this.clearCaches();
     this.discardDerivedData(layerIds);
     Object.values(LAYER_TYPES).forEach((layerType) =>

@@ -35,7 +35,7 @@ export function getVisibleLayerBounds({document, scene}, layerId) {
 function* drawLayerRegions(
   context,
   canvas,
-  {layerId, matrix, pixelBounds, overrides, getDisplayOpacity},
+  {layerId, matrix, pixelBounds, overrides, pageIndex, getDisplayOpacity},
 ) {
   const {document} = context;
   const layer = document.layers.get(layerId);
@@ -44,7 +44,7 @@ function* drawLayerRegions(
   const item = {
     layer: {...layer, opacity: 1, blendMode: 'normal', ...overrides},
     parentMatrix: multiplyMatrices(matrix, getContainerMatrix(document, layer)),
-    pageIndex: locatePage(document, layer.pageId).pageIndex,
+    pageIndex: pageIndex ?? locatePage(document, layer.pageId).pageIndex,
   };
   const createTarget = (bounds) => new SurfaceTarget(context, bounds);
   for (const cell of getGridCells(pixelBounds, REGION_SIZE)) {
@@ -91,12 +91,13 @@ export async function renderLayerRegion(
 /**
  * Renders one layer alone, with its masks, effects and clipped layers, at full opacity. Resolves
  * to `{image, bounds}` with bounds in spread coordinates, or to null if the layer shows nothing.
- * `overrides` replaces fields of the layer, as in `{effects: [], maskId: null}`.
+ * `overrides` replaces fields of the layer, as in `{effects: [], maskId: null}`. For a layer of a
+ * master page, `pageIndex` is the page that shows it.
  */
 export async function renderLayerImage(
   context,
   layerId,
-  {scale = 1, overrides, signal} = {},
+  {scale = 1, overrides, pageIndex, signal} = {},
 ) {
   const bounds = getVisibleLayerBounds(context, layerId);
   if (!bounds) return null;
@@ -108,6 +109,7 @@ export async function renderLayerImage(
       matrix: createScale(scale),
       pixelBounds,
       overrides,
+      pageIndex,
       signal,
     }),
     bounds: scaleBounds(pixelBounds, 1 / scale),

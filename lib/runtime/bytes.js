@@ -8,3 +8,16 @@ export function hasSignature(bytes, signature, offset = 0) {
     (character, index) => bytes[offset + index] === character.charCodeAt(0),
   );
 }
+
+/** `parts` are typed arrays or arrays of bytes. */
+export function concatenateBytes(parts) {
+  const bytes = new Uint8Array(
+    parts.reduce((sum, {length}) => sum + length, 0),
+  );
+  let offset = 0;
+  parts.forEach((part) => {
+    bytes.set(part, offset);
+    offset += part.length;
+  });
+  return bytes;
+}

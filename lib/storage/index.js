@@ -4,3 +4,5 @@ export * from './codec';
 export * from './document-repository';
 export * from './document-storage';
 export * from './free-space';
+export * from './payload-store';
+export * from './profile-library';

@@ -13,6 +13,8 @@ const DEFAULT_SETTINGS = {
   defaultUnit: 'mm',
   defaultColorMode: 'RGB',
   defaultPressProfile: DEFAULT_PRESS_PROFILE,
+  defaultRenderingIntent: 'relative',
+  defaultBlackPointCompensation: true,
   autosaveSeconds: 60,
   recentColors: ['#247ba0', '#70c1b3', '#b2dbbf', '#f3ffbd', '#ff1654'].map(
     parseColor,

@@ -53,6 +53,9 @@ function createMatrixProfile(matrix, decodeCurves, encodeCurves) {
 function createGrayProfile(decodeCurve, encodeCurve) {
   return {
     space: 'gray',
+    // Three equal channels give a neutral color under any RGB matrix.
+    matrix: SRGB_TO_XYZ,
+    decodeCurves: new Array(3).fill(decodeCurve),
     convertToXyz: ([gray]) =>
       D50_WHITE.map((value) => value * decodeCurve(gray)),
     convertFromXyz: (xyz) => [encodeCurve(xyz[1])],

@@ -1,20 +1,5 @@
 import {D50_WHITE} from '../color-spaces';
-
-const DARKEST_COMPONENTS = {
-  rgb: [0, 0, 0],
-  gray: [0],
-  lab: [0, 0, 0],
-  cmyk: [1, 1, 1, 1],
-};
-
-/** Returns the luminance of the darkest color. For a press, that is within its ink limit. */
-function getBlackLuminance(profile, intent) {
-  const isInkLimited = profile.space === 'cmyk' && !profile.isInputOnly;
-  const components = isInkLimited
-    ? profile.convertFromXyz([0, 0, 0], 'perceptual')
-    : DARKEST_COMPONENTS[profile.space];
-  return profile.convertToXyz(components, intent)[1];
-}
+import {getSourceBlack, getTargetBlack} from './black-point';
 
 /**
  * Returns a function from components of `source` to components of `target`.
@@ -26,10 +11,10 @@ export function createColorTransform(
   {intent = 'relative', blackPointCompensation = true} = {},
 ) {
   const sourceBlack = blackPointCompensation
-    ? getBlackLuminance(source, intent)
+    ? getSourceBlack(source, intent)
     : 0;
   const targetBlack = blackPointCompensation
-    ? getBlackLuminance(target, intent)
+    ? getTargetBlack(target, intent)
     : 0;
   const scale = (1 - targetBlack) / (1 - sourceBlack);
   const mapBlackPoint = (value, index) =>

@@ -38,7 +38,7 @@ function encodeTextTag(text) {
 
 function encodeHeader(byteSize, spaceSignature) {
   const header = new Uint8Array(HEADER_BYTE_SIZE);
-  header.set(encodeIntegers(byteSize, 0, 0x04200000));
+  header.set(encodeIntegers(byteSize, 0, 0x04000000));
   header.set(encodeSignature(`mntr${spaceSignature}XYZ `), 12);
   header.set(encodeIntegers((2026 << 16) | 1, 1 << 16), 24);
   header.set(encodeSignature('acsp'), 36);
@@ -47,7 +47,7 @@ function encodeHeader(byteSize, spaceSignature) {
 }
 
 /**
- * Returns the bytes of an ICC 4.2 display profile with a D65 white. `curve` is `[gamma]` or the five
+ * Returns the bytes of an ICC 4 display profile with a D65 white. `curve` is `[gamma]` or the five
  * parameters of an sRGB-like curve. Without `matrix`, from linear RGB to XYZ, it is a gray profile.
  */
 export function writeDisplayProfile({description, matrix, curve = SRGB_CURVE}) {

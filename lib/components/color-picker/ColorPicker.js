@@ -16,6 +16,7 @@ import {useBackHandler} from '../use-back-handler';
 import ChannelSliders from './ChannelSliders';
 import ColorChips from './ColorChips';
 import HexInput from './HexInput';
+import PrintWarning from './PrintWarning';
 import {COLOR_MODELS} from './color-models';
 
 const RECENT_COLOR_COUNT = 5;
@@ -44,7 +45,8 @@ const styles = {
 
 /**
  * A modal color picker that is open while it is mounted. `color` can be a swatch reference.
- * `onAddSwatch(color)` returns a reference to a new swatch. `onSample()` resolves to a color from
+ * `onAddSwatch(color)` returns a reference to a new swatch; without it, no swatches are offered.
+ * `warnsForPrint` flags colors that the press cannot print. `onSample()` resolves to a color from
  * the canvas or to null, and the picker is hidden meanwhile.
  */
 export default function ColorPicker({
@@ -52,6 +54,7 @@ export default function ColorPicker({
   swatches,
   colorTransforms,
   hasAlpha,
+  warnsForPrint,
   onAddSwatch,
   onSample,
   onConfirm,
@@ -93,6 +96,8 @@ export default function ColorPicker({
     });
   const changeOpacity = (percent) =>
     setState({...state, color: {...color, alpha: percent / 100}});
+
+  const changeTint = (percent) => selectColor({...color, tint: percent / 100});
 
   async function sampleColor() {
     setIsSampling(true);
@@ -169,6 +174,17 @@ export default function ColorPicker({
                 onPress={sampleColor}
               />
             </Row>
+            {warnsForPrint && (
+              <PrintWarning
+                color={resolveColor(color, swatches)}
+                isSpot={swatches.get(color.swatchId)?.isSpot}
+                colorTransforms={colorTransforms}
+                getHex={getHex}
+                onSelect={(printableColor) =>
+                  setState(createState('CMYK', printableColor))
+                }
+              />
+            )}
             <SegmentedControl
               value={modelName}
               options={MODEL_OPTIONS}
@@ -181,6 +197,17 @@ export default function ColorPicker({
               getHex={getHex}
               onChange={changeValues}
             />
+            {color.swatchId && (
+              <SliderField
+                label="Tint"
+                unit="%"
+                min={0}
+                max={100}
+                value={color.tint * 100}
+                onPreview={changeTint}
+                onCommit={changeTint}
+              />
+            )}
             {hasAlpha && (
               <SliderField
                 label="Color opacity"
@@ -195,22 +222,24 @@ export default function ColorPicker({
             <Section title="Recent">
               <ColorChips chips={recentChips} onSelect={selectColor} />
             </Section>
-            <Section title="Document swatches">
-              <ColorChips chips={swatchChips} onSelect={selectColor}>
-                <Button
-                  label="Add swatch"
-                  icon="plus"
-                  variant="flat"
-                  disabled={Boolean(color.swatchId)}
-                  onPress={() =>
-                    setState({
-                      ...state,
-                      color: {...onAddSwatch(color), alpha: color.alpha},
-                    })
-                  }
-                />
-              </ColorChips>
-            </Section>
+            {onAddSwatch && (
+              <Section title="Document swatches">
+                <ColorChips chips={swatchChips} onSelect={selectColor}>
+                  <Button
+                    label="Add swatch"
+                    icon="plus"
+                    variant="flat"
+                    disabled={Boolean(color.swatchId)}
+                    onPress={() =>
+                      setState({
+                        ...state,
+                        color: {...onAddSwatch(color), alpha: color.alpha},
+                      })
+                    }
+                  />
+                </ColorChips>
+              </Section>
+            )}
           </ScrollView>
           <Row style={styles.actions}>
             <Button label="Cancel" onPress={onCancel} />

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import tinycolor from 'tinycolor2';
 
 import {formatHexColor} from '../../color';
-import {ColorPicker, FLOATING_SHADOW, Label, Touchable} from '../../components';
-import {createId} from '../../runtime';
-import {pickCanvasColor} from '../canvas/color-sampler';
+import {FLOATING_SHADOW, Label, Touchable} from '../../components';
+import EditorColorPicker from '../color/EditorColorPicker';
+import {describeColor} from '../color/color-actions';
 import {useEditor, useEditorState} from '../editor-context';
 
 const styles = {
@@ -15,13 +15,6 @@ const styles = {
     boxShadow: FLOATING_SHADOW,
   },
 };
-
-function describeColor(color, swatches, hex) {
-  if (color.swatchId) return swatches.get(color.swatchId).name;
-  return color.space === 'cmyk'
-    ? color.components.map((component) => Math.round(component * 100)).join('/')
-    : hex;
-}
 
 /** Shows a document color after an optional `prefix`, and opens the color picker. */
 export default function ColorButton({
@@ -34,31 +27,14 @@ export default function ColorButton({
 }) {
   const editor = useEditor();
   const {context} = editor;
-  const swatches = useEditorState(({document}) => document.swatches);
+  // The color on screen depends on both.
+  useEditorState(({document}) => [document.swatches, document.iccProfile]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hex = formatHexColor(context.getDisplayColor(color));
 
   function confirmColor(nextColor) {
     setIsPickerOpen(false);
     onChange(nextColor);
-  }
-
-  function addSwatch(swatchColor) {
-    const name = describeColor(
-      swatchColor,
-      swatches,
-      formatHexColor(context.getDisplayColor(swatchColor)),
-    );
-    const swatch = {
-      id: createId(),
-      name,
-      color: {...swatchColor, alpha: 1},
-      isSpot: false,
-    };
-    editor.execute('Add swatch', (draft) =>
-      draft.swatches.set(swatch.id, swatch),
-    );
-    return {swatchId: swatch.id, tint: 1, alpha: 1};
   }
 
   return (
@@ -76,17 +52,13 @@ export default function ColorButton({
               .toHexString(),
           }}>
           {prefix}
-          {describeColor(color, swatches, hex)}
+          {describeColor(context, color)}
         </Label>
       </Touchable>
       {isPickerOpen && (
-        <ColorPicker
+        <EditorColorPicker
           color={color}
-          swatches={swatches}
-          colorTransforms={context.colorTransforms}
           hasAlpha={hasAlpha}
-          onAddSwatch={addSwatch}
-          onSample={async () => (await pickCanvasColor(editor))?.color}
           onConfirm={confirmColor}
           onCancel={() => setIsPickerOpen(false)}
         />

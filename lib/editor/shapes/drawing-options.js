@@ -4,6 +4,7 @@ import {createColor, parseColor} from '../../color';
 import {
   createSolidPaint,
   createStrokeStyle,
+  detachSwatches,
   getContainerMatrix,
 } from '../../document';
 import {SHAPES, invertMatrix} from '../../geometry';
@@ -35,7 +36,7 @@ export function createDefaultStyle({colorMode, width, height}) {
 
 /** An editor resource with the `style` of new vector layers, and the toggles of the tools that draw them. */
 export function createDrawingOptionsStore(editor) {
-  return createStore(() => ({
+  const store = createStore(() => ({
     style: createDefaultStyle(editor.getDocument()),
     shapeKind: 'rectangle',
     shapeParams: Object.fromEntries(
@@ -45,6 +46,17 @@ export function createDrawingOptionsStore(editor) {
     usesAngleSteps: false,
     fillsPaths: false,
   }));
+  // The style outlives a swatch that is deleted, or whose creation is undone.
+  editor.store.subscribe(({document: {swatches}}, {document: previous}) => {
+    if (swatches === previous.swatches) return;
+    const removedSwatches = new Map(
+      [...previous.swatches].filter(([id]) => !swatches.has(id)),
+    );
+    store.setState(({style}) => ({
+      style: detachSwatches(style, removedSwatches),
+    }));
+  });
+  return store;
 }
 
 /** Returns the VectorStyle of a new layer. One without a fill always has a stroke, so that it is visible. */

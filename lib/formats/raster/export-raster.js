@@ -1,42 +1,38 @@
-import {getPageBounds, locatePage} from '../../document';
-import {ImageFormat, renderSpreadImage} from '../../render';
+import {ImageFormat} from '../../render';
+import {UserError} from '../../runtime';
 import {writeJpegMetadata} from './jpeg-metadata';
 import {writePngMetadata} from './png-metadata';
+import {getExportDpi, renderRgbImage} from './render-rgb';
+
+const MAX_JPEG_SIZE_PX = 65500;
+
+function encodeJpeg(image, quality) {
+  const size = Math.max(image.width(), image.height());
+  if (size > MAX_JPEG_SIZE_PX) {
+    throw new UserError(
+      `This image is ${size} pixels long. The limit for a JPEG is ${MAX_JPEG_SIZE_PX}.`,
+    );
+  }
+  return image.encodeToBytes(ImageFormat.JPEG, quality);
+}
 
 const ENCODERS = {
-  jpeg: {
-    encode: (image, quality) => image.encodeToBytes(ImageFormat.JPEG, quality),
-    writeMetadata: writeJpegMetadata,
-  },
+  jpeg: {encode: encodeJpeg, writeMetadata: writeJpegMetadata},
   png: {
     encode: (image) => image.encodeToBytes(ImageFormat.PNG),
     writeMetadata: writePngMetadata,
   },
 };
 
-export async function exportDocument({
-  context,
-  pageIndexes,
-  options,
-  output,
-  signal,
-  onProgress,
-}) {
-  const {document} = context;
-  const {format, scale, quality, isTransparent} = options;
-  const location = locatePage(document, document.pages[pageIndexes[0]].id);
-  const image = await renderSpreadImage(context, {
-    spread: location.spread,
-    bounds: getPageBounds(location),
-    scale,
-    backgroundColor: format === 'png' && isTransparent ? null : 'white',
-    signal,
-    onProgress,
-  });
+export async function exportDocument(request) {
+  const {context, options, output} = request;
+  const {encode, writeMetadata} = ENCODERS[options.format];
+  const {image, profileBytes} = await renderRgbImage(request);
   try {
-    const {encode, writeMetadata} = ENCODERS[format];
-    for (const part of writeMetadata(encode(image, quality), {
-      dpi: document.dpi * scale,
+    const dpi = getExportDpi(context.document, options);
+    for (const part of writeMetadata(encode(image, options.quality), {
+      dpi,
+      profileBytes,
     })) {
       await output.write(part);
     }

@@ -1,34 +1,33 @@
 import {appendLayer, createDocument, createImageLayer} from '../../document';
-import {prepareImageAsset} from '../../render';
-import {readJpegMetadata} from './jpeg-metadata';
-import {readPngMetadata} from './png-metadata';
+import {adoptPressProfile} from '../shared/embedded-profile';
+import {prepareRasterAsset} from './raster-asset';
 
-const METADATA_READERS = {jpeg: readJpegMetadata, png: readPngMetadata};
 const DEFAULT_DPI = 72;
 
 export async function importDocument({
-  reader,
   sourceAsset,
   assetStore,
   services,
   signal,
   onProgress,
 }) {
-  const {dpi} = METADATA_READERS[sourceAsset.format](await reader.readAll());
-  const asset = await prepareImageAsset(
-    {...services, assetStore},
+  const environment = {services, assetStore, signal, onProgress};
+  const {asset, assets, dpi, profileBytes} = await prepareRasterAsset(
+    environment,
     sourceAsset,
-    {signal, onProgress},
   );
   const document = createDocument({
     width: asset.width,
     height: asset.height,
     dpi: Math.round(dpi) || DEFAULT_DPI,
+    colorMode: asset.inkAssetId ? 'CMYK' : 'RGB',
+    assets: new Map(assets.map((record) => [record.id, record])),
   });
-  document.assets.set(asset.id, asset);
+  if (asset.inkAssetId)
+    await adoptPressProfile(environment, document, profileBytes);
   appendLayer(
     document,
-    createImageLayer({assetId: asset.id, name: asset.originalFilename}),
+    createImageLayer({assetId: asset.id, name: sourceAsset.originalFilename}),
   );
   return {document, report: []};
 }

@@ -1,18 +1,16 @@
-import {hasSignature} from '../shared/bytes';
+import {hasSignature} from '../../runtime';
+import {createRasterEstimator} from '../shared/size-estimates';
 
 const loadImporter = () => import('./import-raster');
 const loadExporter = () => import('./export-raster');
 
-function createSizeEstimator(bytesPerPixel) {
-  return ({document, pageIndexes, options}) =>
-    pageIndexes
-      .map((index) => document.pages[index])
-      .reduce(
-        (sum, {width, height}) =>
-          sum + width * height * options.scale ** 2 * bytesPerPixel,
-        0,
-      );
-}
+const COMMON_SETTINGS = [
+  'selection',
+  'pages',
+  'size',
+  'resolution',
+  'rgbProfile',
+];
 
 export const pngFormat = {
   id: 'png',
@@ -25,7 +23,9 @@ export const pngFormat = {
   },
   exporter: {
     isSinglePage: true,
-    estimateByteSize: createSizeEstimator(3),
+    description: 'A lossless image that can be transparent.',
+    listSettings: () => [...COMMON_SETTINGS, 'transparency'],
+    estimateByteSize: createRasterEstimator(3),
     load: loadExporter,
   },
 };
@@ -41,7 +41,9 @@ export const jpegFormat = {
   },
   exporter: {
     isSinglePage: true,
-    estimateByteSize: createSizeEstimator(1),
+    description: 'A small image, best for photos.',
+    listSettings: () => [...COMMON_SETTINGS, 'quality'],
+    estimateByteSize: createRasterEstimator(1),
     load: loadExporter,
   },
 };

@@ -13,20 +13,31 @@ import {
 } from '../../render';
 import {CorruptFileError, createRange, runTask} from '../../runtime';
 import {isSrgbEquivalent, readEmbeddedProfile} from './embedded-profile';
+import {forEachPixelRange} from './pixel-ranges';
 
 const COLOR_CHANNEL_COUNTS = {gray: 1, rgb: 3, lab: 3, cmyk: 4};
-const PIXELS_PER_STEP = 16384;
+const INK_PROBE_COUNT = 4999;
 
 function getChannelCount({space, hasAlpha}) {
   return COLOR_CHANNEL_COUNTS[space] + (hasAlpha ? 1 : 0);
 }
 
-/** A task that calls `processRange(start, end)` for consecutive ranges of pixel indexes. */
-function* forEachPixelRange(pixelCount, processRange) {
-  for (let start = 0; start < pixelCount; start += PIXELS_PER_STEP) {
-    processRange(start, Math.min(pixelCount, start + PIXELS_PER_STEP));
-    yield;
-  }
+/** Returns the percentage of ink that the darkest half percent of a CMYK image reaches, from a sample of its pixels. */
+function measureInkCoverage(image) {
+  const {width, height, samples} = image;
+  const probeCount = Math.min(width * height, INK_PROBE_COUNT);
+  const sums = Uint16Array.from(createRange(0, probeCount), (probe) => {
+    const offset =
+      Math.floor((probe * width * height) / probeCount) *
+      getChannelCount(image);
+    return (
+      samples[offset] +
+      samples[offset + 1] +
+      samples[offset + 2] +
+      samples[offset + 3]
+    );
+  });
+  return Math.floor(sums.sort()[Math.floor(0.995 * probeCount)] / 2.55);
 }
 
 /** A task that returns the first four channels of each pixel. A missing fourth is 255. */
@@ -146,6 +157,11 @@ export async function storeSampledImage(environment, image) {
       await runTask(packPixels(image), signal),
       {format: 'inks'},
     ));
-  asset = {...asset, inkAssetId: inkAsset.id};
+  asset = {
+    ...asset,
+    inkAssetId: inkAsset.id,
+    inkCoverage: measureInkCoverage(image),
+    hasAlpha: Boolean(image.hasAlpha),
+  };
   return {asset, assets: [asset, inkAsset]};
 }

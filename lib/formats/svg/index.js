@@ -19,6 +19,8 @@ export const svgFormat = {
   importer: {matches: matchesSvg, load: () => import('./import/import-svg')},
   exporter: {
     isSinglePage: true,
+    description: 'Vector artwork for the web and other drawing programs.',
+    listSettings: () => ['selection', 'pages', 'size', 'textAsOutlines'],
     estimateByteSize: ({document}) =>
       [...document.assets.values()].reduce(
         (sum, {byteSize}) => sum + 2 * byteSize,

@@ -1,4 +1,5 @@
 import {hasSignature} from '../../runtime';
+import {tiffExporter} from './export';
 
 export const tiffFormat = {
   id: 'tiff',
@@ -12,4 +13,5 @@ export const tiffFormat = {
       ),
     load: () => import('./import/import-tiff'),
   },
+  exporter: tiffExporter,
 };

@@ -49,6 +49,7 @@ export class CanvasRenderer {
     this.viewOptions = {
       showsMasters: false,
       clippingLayerId: null,
+      proof: null,
       getDisplayOpacity: null,
     };
     this.liveComposite = null;
@@ -243,6 +244,7 @@ export class CanvasRenderer {
     return {
       getDisplayOpacity: this.viewOptions.getDisplayOpacity,
       clippingLayerId: this.viewOptions.clippingLayerId,
+      proof: this.viewOptions.proof,
       onLayerError: this.onLayerError,
     };
   }

@@ -1,5 +1,6 @@
 import {getContainerMatrix, locatePage} from '../../document';
 import {createScale, multiplyMatrices} from '../../geometry';
+import {applyProof} from '../color';
 import {
   PictureTarget,
   SurfaceTarget,
@@ -120,14 +121,15 @@ export class LiveComposite {
           );
         else yield* drawItems(pass, target, itemLists[index]);
       }
+      applyProof(context, target, pass.proof);
     }
     if (usesSurfaces) {
       yield* drawThroughSurface(context, canvas, bounds, drawSegments);
       return;
     }
-    const readsBackdrop = itemLists
-      .flat()
-      .some(({layer}) => context.scene.readsBackdrop(layer.id));
+    const readsBackdrop =
+      Boolean(pass.proof) ||
+      itemLists.flat().some(({layer}) => context.scene.readsBackdrop(layer.id));
     yield* readsBackdrop
       ? drawIsolated(pass, {canvas, bounds, readsBackdrop}, drawSegments)
       : drawSegments(createCanvasTarget(canvas, bounds));

@@ -64,6 +64,8 @@ export function* renderTile(context, tileCache, {spread, tile, passOptions}) {
     bounds: dirtyBounds,
     layerIds: tile.segment?.layerIds,
     includesMasters: tile.segment?.includesMasters,
+    // Segments are proofed after they are composited.
+    proof: tile.segment ? null : passOptions.proof,
   };
   if (containsBounds(dirtyBounds, tile.bounds)) {
     tileCache.setTile({

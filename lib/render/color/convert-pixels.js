@@ -1,24 +1,25 @@
 import {
   D50_WHITE,
+  decodeSrgb,
   SRGB_TO_XYZ,
-  bakeTable,
   createColorTransform,
   LAB_PROFILE,
   invertMatrix3,
 } from '../../color';
+import {SRGB_SOURCE} from '../adjustments/srgb-source';
+import {bakeTable} from './baked-table';
 import {mapPixels} from './map-pixels';
 
-const GRID_SIZES = {rgb: 17, cmyk: 11, lab: 2};
+const GRID_SIZES = {rgb: 17, cmyk: 12, lab: 2};
 
 function formatMatrix(matrix) {
   return `float3x3(${matrix.map((value) => value.toFixed(7)).join(', ')})`;
 }
 
 // SkSL matrices are column-major, so `vector * matrix` applies a row-major one.
-const SRGB_SOURCE = `
+const LAB_SOURCE = `${SRGB_SOURCE}
   float3 convertXyzToSrgb(float3 xyz) {
-    float3 linear = saturate(xyz * ${formatMatrix(invertMatrix3(SRGB_TO_XYZ))});
-    return mix(linear * 12.92, 1.055 * pow(linear, float3(1 / 2.4)) - 0.055, step(0.0031308, linear));
+    return encodeSrgb(xyz * ${formatMatrix(invertMatrix3(SRGB_TO_XYZ))});
   }
 
   float3 convertLabToSrgb(float3 encodedLab) {
@@ -33,7 +34,7 @@ function* createMatrixMapping({matrix, decodeCurves}) {
     table: yield* bakeTable({inputCount: 1, gridSize: 256}, ([value]) =>
       decodeCurves.map((decode) => decode(value)),
     ),
-    source: `${SRGB_SOURCE}
+    source: `${LAB_SOURCE}
       float4 mapPixel(float4 pixel) {
         float3 linear = float3(lookUp1(pixel.r).r, lookUp1(pixel.g).g, lookUp1(pixel.b).b);
         return float4(convertXyzToSrgb(linear * ${formatMatrix(matrix)}), pixel.a);
@@ -56,7 +57,7 @@ function* createGridMapping(profile) {
       (values) =>
         profile.space === 'lab' ? values : encodeLab(convertToLab(values)),
     ),
-    source: `${SRGB_SOURCE}
+    source: `${LAB_SOURCE}
       float4 mapPixel(float4 pixel) {
         return ${
           isCmyk
@@ -71,7 +72,7 @@ const mappings = new WeakMap();
 
 /**
  * A task that converts `pixels` from `profile` to straight sRGB and alpha, in place. Each pixel is
- * 4 bytes: CMYK, which becomes opaque, or RGB or 8-bit Lab followed by straight alpha.
+ * 4 bytes: CMYK, which becomes opaque, or RGB, gray three times or 8-bit Lab, followed by straight alpha.
  */
 export function* convertPixelsToSrgb(graphics, pixels, profile) {
   if (!mappings.has(profile)) {
@@ -81,4 +82,19 @@ export function* convertPixelsToSrgb(graphics, pixels, profile) {
     mappings.set(profile, yield* createMapping(profile));
   }
   yield* mapPixels(graphics, pixels, mappings.get(profile));
+}
+
+/** A task that converts straight sRGB and alpha to one of RGB_SPACES, in place. */
+export function* convertPixelsFromSrgb(graphics, pixels, {matrix, curve}) {
+  yield* mapPixels(graphics, pixels, {
+    table: yield* bakeTable({inputCount: 1, gridSize: 256}, ([value]) => [
+      decodeSrgb(value),
+    ]),
+    source: `${SRGB_SOURCE}
+      float4 mapPixel(float4 pixel) {
+        float3 xyz = float3(lookUp1(pixel.r).r, lookUp1(pixel.g).r, lookUp1(pixel.b).r) * ${formatMatrix(SRGB_TO_XYZ)};
+        float3 linear = saturate(xyz * ${formatMatrix(invertMatrix3(matrix))});
+        return float4(${curve ? `pow(linear, float3(${1 / curve[0]}))` : 'encodeSrgb(linear)'}, pixel.a);
+      }`,
+  });
 }

@@ -1,2 +1,3 @@
 export * from './convert-pixels';
 export * from './map-pixels';
+export * from './press-shaders';

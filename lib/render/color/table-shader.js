@@ -1,7 +1,6 @@
 import {IDENTITY_MATRIX} from '../../geometry';
 import {
-  AlphaType,
-  ColorType,
+  createHalfFloatImage,
   createImageShader,
   createSkiaData,
   runInScope,
@@ -10,17 +9,8 @@ import {
 /** Returns a shader of a BakedTable, for the child `table` of getTableSource. The caller owns it. */
 export function createTableShader(Skia, {width, height, halves}) {
   return runInScope((scope) => {
-    const image = Skia.Image.MakeImage(
-      // Skia passes premultiplied values through unchanged, so all four channels can hold data.
-      {
-        width,
-        height,
-        colorType: ColorType.RGBA_F16,
-        alphaType: AlphaType.Premul,
-      },
-      scope.add(createSkiaData(Skia, new Uint8Array(halves.buffer))),
-      width * 8,
-    );
+    const data = scope.add(createSkiaData(Skia, new Uint8Array(halves.buffer)));
+    const image = createHalfFloatImage(Skia, data, {width, height});
     return createImageShader(Skia, scope.add(image), {matrix: IDENTITY_MATRIX});
   });
 }

@@ -39,6 +39,13 @@ function selectEffects(effects, side) {
     .flatMap((type) => effects.filter((effect) => effect.type === type));
 }
 
+/** Returns the enabled effects of `layer` that draw behind it, in their stacking order. */
+export function listOutsideEffects({effects}) {
+  return effects.length > 0
+    ? selectEffects(effects, 'drawOutside').filter(({isEnabled}) => isEnabled)
+    : effects;
+}
+
 /** Like blendOnto, for a `draw` that is an ordinary function. */
 function blendDrawing(pass, target, options, draw) {
   return blendOnto(pass, target, options, function* drawAsTask(canvas) {
@@ -136,6 +143,8 @@ export function* drawWithEffects(
     const isKnockedOut =
       opacity * layer.fillOpacity < 1 || blendMode !== 'normal';
     yield* drawOutsideEffects(target, effects, source, {opacity, isKnockedOut});
+    // An exporter sets this override to draw the layer itself by other means.
+    if (layer.showsOnlyOutsideEffects) return;
     yield* blendOnto(pass, target, {bounds, blendMode, opacity}, (canvas) =>
       drawWithInsideEffects(canvas, effects, source, layer.fillOpacity),
     );

@@ -10,6 +10,7 @@ import {
   transformBounds,
   uniteBounds,
 } from '../../geometry';
+import {applyProof} from '../color/press-shaders';
 import {FilterMode, fillBounds} from '../skia';
 import {drawItems} from './compositor';
 import {findSpreadItems, selectItems} from './items';
@@ -40,7 +41,7 @@ export function getPaddedBounds(context, spread, {matrix, bounds}) {
 /**
  * Composites a region of a spread, and returns a SurfaceTarget with exactly `bounds`, or null if
  * the region is empty. `matrix` maps the spread to device space. `layerIds` limits the layers.
- * The remaining options are those of a Pass.
+ * `proof` is an optional Proof. The remaining options are those of a Pass.
  */
 export function* compositeRegion(
   context,
@@ -50,6 +51,7 @@ export function* compositeRegion(
     bounds,
     layerIds = null,
     includesMasters = true,
+    proof = null,
     ...passOptions
   },
 ) {
@@ -92,6 +94,7 @@ export function* compositeRegion(
       paddedTarget,
       items,
     );
+    applyProof(context, paddedTarget, proof);
     if (getFilterPadding(context, spread, matrix) === 0) {
       result = paddedTarget;
     } else {

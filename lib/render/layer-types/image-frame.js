@@ -28,6 +28,10 @@ export function* drawTransformedImage(canvas, {assetId, transform}, view) {
   canvas.restoreToCount(saveCount);
 }
 
+export function getImageFrameFill({params: {assetId, missingLinkName, fill}}) {
+  return !assetId && missingLinkName ? MISSING_LINK_FILL : fill;
+}
+
 function getFrame({payload}) {
   return getSubpathsBounds(payload.subpaths);
 }
@@ -46,10 +50,9 @@ export const imageFrameLayerType = {
 
   *draw(canvas, layer, view) {
     const {context} = view;
-    const {assetId, contentTransform, missingLinkName, fill, stroke, fillRule} =
-      layer.params;
+    const {assetId, contentTransform, stroke, fillRule} = layer.params;
     const {subpaths} = layer.payload;
-    const background = !assetId && missingLinkName ? MISSING_LINK_FILL : fill;
+    const background = getImageFrameFill(layer);
     if (background)
       drawSubpaths(canvas, context, subpaths, {
         fill: background,

@@ -13,13 +13,14 @@ import {
 import {extendOuterEdges} from '../images';
 import {
   FilterMode,
+  createHalfFloatImage,
   createImageShader,
   createSkiaData,
   fillBounds,
   runInScope,
 } from '../skia';
 import {getDevelopSource} from './develop-shader';
-import {createHalfFloatImage, createSensorLoader} from './sensor-cache';
+import {createSensorLoader} from './sensor-cache';
 
 function createGainMapShader({Skia}, scope, {width, height, gainMap}) {
   const data = scope.add(

@@ -11,7 +11,7 @@ import {clampNumber} from '../../geometry';
 import {createSerialQueue, runTask} from '../../runtime';
 import {assertFreeSpace} from '../../storage';
 import {decodeImagePixels} from '../images';
-import {AlphaType, ColorType} from '../skia';
+import {createHalfFloatImage} from '../skia';
 
 // The white balance picker reads the level whose texels average this many pixels a side.
 const PICKED_TEXEL_SIZE = 8;
@@ -41,15 +41,6 @@ export async function writeSensorCache(
       onProgress,
     }),
     signal,
-  );
-}
-
-/** The four channels are data, which Skia leaves unchanged if they count as premultiplied. */
-export function createHalfFloatImage(Skia, data, {width, height}) {
-  return Skia.Image.MakeImage(
-    {width, height, colorType: ColorType.RGBA_F16, alphaType: AlphaType.Premul},
-    data,
-    width * TEXEL_BYTE_SIZE,
   );
 }
 

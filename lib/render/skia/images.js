@@ -86,3 +86,12 @@ export function resampleImage(graphics, image, {matrix, width, height}) {
     ),
   );
 }
+
+/** The four channels are data, which Skia leaves unchanged if they count as premultiplied. */
+export function createHalfFloatImage(Skia, data, {width, height}) {
+  return Skia.Image.MakeImage(
+    {width, height, colorType: ColorType.RGBA_F16, alphaType: AlphaType.Premul},
+    data,
+    width * 8,
+  );
+}

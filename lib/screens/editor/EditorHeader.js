@@ -11,7 +11,7 @@ import {
   SegmentedControl,
   useIsTablet,
 } from '../../components';
-import {LayersPanel, useEditor, useEditorState} from '../../editor';
+import {ColorPanel, LayersPanel, useEditor, useEditorState} from '../../editor';
 import {useRouter} from '../../stores';
 import ImportReportPanel from './ImportReportPanel';
 
@@ -42,6 +42,11 @@ export default function EditorHeader({onBack}) {
   const openExport = () => pushRoute('export', {editor});
   const getMenuItems = () => [
     {label: 'Export', icon: 'export-variant', onPress: openExport},
+    {
+      label: 'Color and swatches',
+      icon: 'palette-outline',
+      onPress: () => editor.openPanel(ColorPanel),
+    },
     ...editor.studios.flatMap(
       ({getMenuItems: getStudioItems}) => getStudioItems?.(editor) ?? [],
     ),

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 
-import {openEditor} from '../../editor';
+import {createProofStore, openEditor} from '../../editor';
 import {getUserMessage} from '../../runtime';
 import {useApp} from '../../stores';
 import {STUDIOS} from '../../studios';
@@ -14,6 +14,7 @@ export function useOpenEditor(documentId, layerId) {
   useEffect(() => {
     const editorPromise = openEditor({app, documentId, studios: STUDIOS}).then(
       (editor) => {
+        editor.getResource(createProofStore);
         if (layerId) editor.revealLayer(layerId);
         setState({editor, errorMessage: null});
         return editor;

@@ -1,15 +1,17 @@
 import {useWatch} from 'react-hook-form';
 
+import {Label, SegmentedControl} from '../../components';
 import {
-  FormTextField,
-  Label,
-  Row,
-  Section,
-  SegmentedControl,
-  SliderField,
-  SwitchField,
-} from '../../components';
-import {EXPORT_FORMATS} from '../../formats';
+  EXPORT_FORMATS,
+  getExportFormat,
+  listExportSettings,
+  resolveExportOptions,
+} from '../../formats';
+import ExportPreview from './ExportPreview';
+import PresetField from './PresetField';
+import {toFormValues} from './export-form-schema';
+import {EXPORT_SETTINGS} from './settings';
+import {useExportRegions} from './use-export-regions';
 
 const FORMAT_OPTIONS = EXPORT_FORMATS.map(({id, label}) => ({
   value: id,
@@ -17,79 +19,64 @@ const FORMAT_OPTIONS = EXPORT_FORMATS.map(({id, label}) => ({
 }));
 
 const styles = {
-  row: {alignItems: 'flex-start'},
-  field: {flex: 1},
+  formats: {flexWrap: 'wrap'},
 };
 
-export default function ExportForm({form: {control, setValue}, document}) {
-  const {format, scale, quality, isTransparent, textAsOutlines} = useWatch({
-    control,
-  });
-  const [{width, height}] = document.pages;
+export default function ExportForm({form, schema, editor}) {
+  const {control, setValue, reset} = form;
+  const document = editor.getDocument();
+  const values = useWatch({control});
+  const validOptions = schema.safeParse(values).data;
+  const options = resolveExportOptions(
+    document,
+    validOptions ?? {...values, pageFrom: 1, pageTo: null, bleed: false},
+  );
+  const {regions, errorMessage} = useExportRegions(editor, options);
+  const {description} = getExportFormat(values).exporter;
+  const changeValues = (fields) =>
+    Object.entries(fields).forEach(([name, value]) => setValue(name, value));
   return (
     <>
-      <SegmentedControl
-        value={format}
-        options={FORMAT_OPTIONS}
-        onChange={(value) => setValue('format', value)}
+      <ExportPreview
+        editor={editor}
+        options={options}
+        regions={regions}
+        errorMessage={errorMessage}
       />
-      {document.pages.length > 1 && (
-        <Section title="Pages">
-          <Row style={styles.row}>
-            <FormTextField
-              control={control}
-              name="pageFrom"
-              label="From page"
-              keyboardType="number-pad"
-              style={styles.field}
-            />
-            <FormTextField
-              control={control}
-              name="pageTo"
-              label="To page"
-              keyboardType="number-pad"
-              style={styles.field}
-            />
-          </Row>
-        </Section>
-      )}
-      <Section>
-        <SliderField
-          label="Size"
-          unit="%"
-          min={10}
-          max={400}
-          value={scale * 100}
-          onCommit={(percent) => setValue('scale', percent / 100)}
-        />
-        <Label variant="caption">
-          {Math.round(width * scale)} × {Math.round(height * scale)} px
-        </Label>
-      </Section>
-      {format === 'jpeg' && (
-        <SliderField
-          label="Quality"
-          min={1}
-          max={100}
-          value={quality}
-          onCommit={(value) => setValue('quality', value)}
-        />
-      )}
-      {format === 'svg' && document.stories.size > 0 && (
-        <SwitchField
-          label="Text as outlines"
-          description="It looks the same everywhere, but cannot be retyped."
-          value={textAsOutlines}
-          onChange={(value) => setValue('textAsOutlines', value)}
-        />
-      )}
-      {format === 'png' && (
-        <SwitchField
-          label="Transparent background"
-          value={isTransparent}
-          onChange={(value) => setValue('isTransparent', value)}
-        />
-      )}
+      <SegmentedControl
+        value={values.format}
+        options={FORMAT_OPTIONS}
+        onChange={(format) => changeValues({format})}
+        style={styles.formats}
+      />
+      {description && <Label variant="caption">{description}</Label>}
+      {listExportSettings(values).map((name) => {
+        const Setting = EXPORT_SETTINGS[name];
+        return (
+          <Setting
+            key={name}
+            editor={editor}
+            document={document}
+            form={form}
+            values={values}
+            options={options}
+            regions={regions}
+            onChange={changeValues}
+          />
+        );
+      })}
+      <PresetField
+        document={document}
+        options={validOptions}
+        onApply={(presetOptions) =>
+          reset(
+            toFormValues(document, {
+              ...presetOptions,
+              layerIds: values.layerIds,
+            }),
+          )
+        }
+      />
     </>
   );
 }

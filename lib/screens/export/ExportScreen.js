@@ -1,67 +1,70 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
+import {useMemo} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {
-  Button,
-  ErrorNotice,
-  ProgressView,
-  Screen,
-  useCancellableTask,
-} from '../../components';
-import {DEFAULT_EXPORT_OPTIONS, exportFile} from '../../formats';
+import {Button, ErrorNotice, ProgressView, Screen} from '../../components';
+import {getDefaultExportOptions} from '../../formats';
 import {useRouter} from '../../stores';
 import ExportForm from './ExportForm';
 import ExportResult from './ExportResult';
-import {createExportFormSchema} from './export-form-schema';
+import PreflightScreen from './PreflightScreen';
+import {createExportFormSchema, toFormValues} from './export-form-schema';
+import {useExport} from './use-export';
 
 export default function ExportScreen({editor}) {
-  const {services, assetStore} = editor;
   const document = editor.getDocument();
   const {popRoute} = useRouter();
-  const {startTask, cancelTask, isRunning, progress, errorMessage} =
-    useCancellableTask(
-      'The export failed. Check your free storage and try again.',
-    );
-  const [exportedFile, setExportedFile] = useState(null);
+  const {
+    startExport,
+    cancelTask,
+    closeResult,
+    isRunning,
+    progress,
+    errorMessage,
+    preflight,
+    exportedFile,
+  } = useExport(editor);
+  const schema = useMemo(() => createExportFormSchema(document), [document]);
   const form = useForm({
-    resolver: zodResolver(createExportFormSchema(document.pages.length)),
-    defaultValues: {
-      ...DEFAULT_EXPORT_OPTIONS,
-      pageFrom: '1',
-      pageTo: String(document.pages.length),
-    },
+    mode: 'onChange',
+    resolver: zodResolver(schema),
+    defaultValues: toFormValues(document, getDefaultExportOptions(document)),
   });
-
-  async function startExport(options) {
-    setExportedFile(
-      await startTask((request) =>
-        exportFile({...request, services, document, assetStore, options}),
-      ),
-    );
-  }
 
   function showLayer(layerId) {
     editor.revealLayer(layerId);
     popRoute();
   }
 
-  if (exportedFile || isRunning) {
+  if (preflight)
     return (
-      <Screen title="Export">
-        {isRunning ? (
-          <ProgressView
-            label={`Exporting ${document.name}`}
-            progress={progress}
-            onCancel={cancelTask}
-          />
-        ) : (
-          <ExportResult
-            exportedFile={exportedFile}
-            document={document}
-            onSelectLayer={showLayer}
-          />
-        )}
+      <PreflightScreen
+        preflight={preflight}
+        document={document}
+        onSelectLayer={showLayer}
+      />
+    );
+  if (isRunning) {
+    return (
+      <Screen title="Export" onBack={cancelTask}>
+        <ProgressView
+          label={`Exporting ${document.name}`}
+          progress={progress}
+          onCancel={cancelTask}
+        />
+      </Screen>
+    );
+  }
+  if (exportedFile) {
+    return (
+      <Screen
+        title="Export"
+        footer={<Button label="Change settings" onPress={closeResult} />}>
+        <ExportResult
+          exportedFile={exportedFile}
+          document={document}
+          onSelectLayer={showLayer}
+        />
       </Screen>
     );
   }
@@ -76,7 +79,7 @@ export default function ExportScreen({editor}) {
         />
       }>
       {errorMessage && <ErrorNotice message={errorMessage} />}
-      <ExportForm form={form} document={document} />
+      <ExportForm form={form} schema={schema} editor={editor} />
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ import {
   parseLength,
   parseNumber,
 } from '../../geometry';
+import {copyLibraryProfile} from '../../storage';
 import {useApp, useRouter, useSettings} from '../../stores';
 import {newDocumentSchema} from './new-document-schema';
 import {CUSTOM_PRESET_ID, PRESETS} from './presets';
@@ -35,9 +36,15 @@ const styles = {
 };
 
 export default function NewDocumentScreen() {
-  const {repository} = useApp();
+  const {repository, services} = useApp();
   const {replaceRoute} = useRouter();
-  const {defaultUnit, defaultColorMode, defaultPressProfile} = useSettings();
+  const {
+    defaultUnit,
+    defaultColorMode,
+    defaultPressProfile,
+    defaultRenderingIntent,
+    defaultBlackPointCompensation,
+  } = useSettings();
   const {startTask, isRunning, errorMessage} = useCancellableTask(
     'The document could not be created. Free up some storage and try again.',
   );
@@ -93,9 +100,20 @@ export default function NewDocumentScreen() {
         ? convertToPixels(PRINT_BLEED_MM, 'mm', fields.dpi)
         : 0;
     const document = await startTask(() =>
-      repository.addDocument(() =>
-        createDocument({...fields, bleed, iccProfile: defaultPressProfile}),
-      ),
+      repository.addDocument(async (assetStore) => {
+        const profileAsset = await copyLibraryProfile(
+          {services, assetStore},
+          defaultPressProfile,
+        );
+        return createDocument({
+          ...fields,
+          bleed,
+          iccProfile: defaultPressProfile,
+          renderingIntent: defaultRenderingIntent,
+          blackPointCompensation: defaultBlackPointCompensation,
+          assets: new Map(profileAsset && [[profileAsset.id, profileAsset]]),
+        });
+      }),
     );
     if (document) replaceRoute('editor', {documentId: document.id});
   }

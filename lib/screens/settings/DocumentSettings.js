@@ -1,4 +1,3 @@
-import {PRESS_PROFILES} from '../../color';
 import {
   COLOR_MODE_OPTIONS,
   PickerField,
@@ -6,11 +5,6 @@ import {
   UNIT_OPTIONS,
 } from '../../components';
 import {useApp, useSettings} from '../../stores';
-
-const PROFILE_OPTIONS = PRESS_PROFILES.map(({fileName, label}) => ({
-  value: fileName,
-  label,
-}));
 
 export default function DocumentSettings() {
   const {setState} = useApp().settingsStore;
@@ -28,12 +22,6 @@ export default function DocumentSettings() {
         value={settings.defaultColorMode}
         options={COLOR_MODE_OPTIONS}
         onChange={(defaultColorMode) => setState({defaultColorMode})}
-      />
-      <PickerField
-        label="CMYK profile"
-        value={settings.defaultPressProfile}
-        options={PROFILE_OPTIONS}
-        onChange={(defaultPressProfile) => setState({defaultPressProfile})}
       />
     </Section>
   );

@@ -1,5 +1,6 @@
 import {Label, Screen, Section, SliderField} from '../../components';
 import {AUTOSAVE_SECONDS_RANGE, useApp, useSettings} from '../../stores';
+import ColorSettings from './ColorSettings';
 import DocumentSettings from './DocumentSettings';
 import StylusSettings from './StylusSettings';
 
@@ -10,6 +11,7 @@ export default function SettingsScreen() {
     <Screen title="Settings">
       <StylusSettings />
       <DocumentSettings />
+      <ColorSettings />
       <Section title="Saving">
         <SliderField
           label="Autosave interval"

@@ -1,4 +1,4 @@
-import {clampNumber, convertFromPixels} from '../../../geometry';
+import {clampNumber, convertFromPixels, toRect} from '../../../geometry';
 import {
   createElement,
   createImageElement,
@@ -26,14 +26,14 @@ function getRootAttributes({unit, dpi}, {width, height}, scale) {
 
 export async function exportDocument({
   context,
-  pageIndexes: [pageIndex],
+  regions: [region],
   options,
   output,
   signal,
   onProgress,
 }) {
   const {document} = context;
-  const page = document.pages[pageIndex];
+  const page = toRect(region.bounds);
   const scale = clampNumber(
     Math.floor(TARGET_RASTER_SIZE / Math.max(page.width, page.height)),
     1,
@@ -41,12 +41,12 @@ export async function exportDocument({
   );
   const exporter = new SvgExporter({
     context,
-    pageIndex,
+    pageIndex: region.pageIndex,
     options,
     scale,
     signal,
   });
-  const {backdrop, items} = await exporter.rasterizer.splitPage(pageIndex);
+  const {backdrop, items} = await exporter.rasterizer.splitRegion(region);
   const elements = backdrop ? [createImageElement(backdrop)] : [];
   for (const [index, {layer, parentMatrix}] of items.entries()) {
     const layerElements = await exporter.writeLayers([layer]);

@@ -2,8 +2,8 @@ import {fromBase64} from '@exodus/bytes/base64.js';
 
 import {createImageLayer} from '../../../document';
 import {createBounds} from '../../../geometry';
-import {prepareImageAsset} from '../../../render';
 import {CorruptFileError} from '../../../runtime';
+import {prepareRasterAsset} from '../../raster/raster-asset';
 import {decodeXml, parseXml} from '../../shared/xml';
 import {waitForResult} from './import-scope';
 import {
@@ -45,12 +45,11 @@ async function storeImageAsset(
 ) {
   const storedAsset = await assetStore.writeBytes(bytes, {format});
   try {
-    const asset = await prepareImageAsset(
-      {...services, assetStore},
+    const {asset, assets} = await prepareRasterAsset(
+      {services, assetStore, signal},
       storedAsset,
-      {signal},
     );
-    document.assets.set(asset.id, asset);
+    assets.forEach((record) => document.assets.set(record.id, record));
     return asset;
   } catch (error) {
     await assetStore.removeAsset(storedAsset);

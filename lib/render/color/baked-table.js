@@ -1,6 +1,6 @@
-import {clampNumber} from '../geometry';
+import {encodeHalfFloat} from '../../codecs/half-float';
+import {clampNumber} from '../../geometry';
 
-const MIN_NORMAL_HALF = 2 ** -14;
 const NODES_PER_STEP = 64;
 
 /**
@@ -8,17 +8,6 @@ const NODES_PER_STEP = 64;
  * inputs run along x and y within a slice, and the third and fourth select the slice.
  * @typedef {{gridSize: number, width: number, height: number, halves: Uint16Array}} BakedTable
  */
-
-const floatValue = new Float32Array(1);
-const floatBits = new Uint32Array(floatValue.buffer);
-
-/** Returns the IEEE 754 binary16 bits of a value in 0…1. */
-function encodeHalf(value) {
-  if (value < MIN_NORMAL_HALF) return Math.round(value * 2 ** 24);
-  floatValue[0] = value;
-  // The exponent bias changes from 127 to 15, and the mantissa is rounded from 23 to 10 bits.
-  return (floatBits[0] - (112 << 23) + (1 << 12)) >> 13;
-}
 
 /** A task that returns the BakedTable of `evaluate`, which maps 1 to 4 values in 0…1 to at most 4. */
 export function* bakeTable({inputCount, gridSize}, evaluate) {
@@ -37,7 +26,7 @@ export function* bakeTable({inputCount, gridSize}, evaluate) {
     ];
     const outputs = evaluate(inputs.slice(0, inputCount));
     for (let channel = 0; channel < 4; channel += 1) {
-      halves[4 * index + channel] = encodeHalf(
+      halves[4 * index + channel] = encodeHalfFloat(
         clampNumber(outputs[channel] ?? 1, 0, 1),
       );
     }
