@@ -167,7 +167,7 @@ describe('export', () => {
   it('puts a range of pages into one archive', async () => {
     const bytes = await exportBytes({
       document: createTestDocument([], {pageCount: 4}),
-      options: {pageFrom: 2, pageTo: 3},
+      options: {format: 'png', pageFrom: 2, pageTo: 3},
     });
 
     expect(Object.keys(unzipSync(bytes))).toEqual([
