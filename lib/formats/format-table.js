@@ -1,4 +1,5 @@
 import {deckleFormat} from './deckle';
+import {idmlFormat, inDesignPackageFormat, inddFormat} from './indesign';
 import {pdfFormat} from './pdf';
 import {jpegFormat, pngFormat} from './raster';
 import {rawFormat} from './raw';
@@ -37,6 +38,9 @@ export const FORMATS = [
   tiffFormat,
   svgFormat,
   deckleFormat,
+  inddFormat,
+  idmlFormat,
+  inDesignPackageFormat,
 ];
 
 export const IMPORT_FORMATS = FORMATS.filter(({importer}) => importer);

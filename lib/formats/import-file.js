@@ -10,6 +10,7 @@ import {IMPORT_FORMATS} from './format-table';
 import {removeExtension} from './shared/file-names';
 
 const HEADER_BYTE_SIZE = 64 * 1024;
+const MAX_EMBEDDING_DEPTH = 2;
 // An import stores a copy of the file, and the images and tiles that it derives from it.
 const STORAGE_FACTOR = 4;
 const MIN_FREE_BYTE_SIZE = 8 * 1024 ** 2;
@@ -26,6 +27,42 @@ async function identifyFormat(reader) {
     if (await format.importer.matches(header, reader)) return format;
   }
   throw new CorruptFileError('no importer matches the file signature');
+}
+
+/** Parsers fail in arbitrary ways on damaged data, for example by reading past its end. */
+function isParserFailure(error) {
+  return !(error instanceof UserError || error instanceof CancellationError);
+}
+
+/**
+ * Resolves to `{document, report, format, sourceAsset}` for a stored file. Its importer gets
+ * `importAsset(asset)`, which does the same for a file that is embedded in it or linked from it.
+ */
+async function convertAsset(asset, request, depth = 0) {
+  const {assetStore, services, signal} = request;
+  async function importAsset(innerAsset) {
+    if (depth === MAX_EMBEDDING_DEPTH)
+      throw new CorruptFileError(`files are embedded more than ${depth} deep`);
+    const innerRequest = {
+      assetStore,
+      services,
+      signal,
+      options: {defersPyramid: true},
+      onProgress() {},
+    };
+    return convertAsset(innerAsset, innerRequest, depth + 1).catch((error) => {
+      throw isParserFailure(error) ? new CorruptFileError(error.stack) : error;
+    });
+  }
+  const reader = assetStore.createReader(asset);
+  const format = await identifyFormat(reader);
+  const sourceAsset = {...asset, format: format.id};
+  const {importDocument} = await format.importer.load();
+  return {
+    ...(await importDocument({...request, reader, sourceAsset, importAsset})),
+    format,
+    sourceAsset,
+  };
 }
 
 /**
@@ -53,20 +90,10 @@ export async function readDocument({
   try {
     const copiedAsset = await assetStore.copyPickedFile(file);
     assertFileSize(copiedAsset.byteSize);
-    const reader = assetStore.createReader(copiedAsset);
-    const format = await identifyFormat(reader);
-    const sourceAsset = {...copiedAsset, format: format.id};
-    const {importDocument} = await format.importer.load();
-    const {document, report} = await importDocument({
-      reader,
-      sourceAsset,
-      assetStore,
-      services,
-      options,
-      signal,
-      onProgress,
-      onPreview,
-    });
+    const {document, report, format, sourceAsset} = await convertAsset(
+      copiedAsset,
+      {assetStore, services, options, signal, onProgress, onPreview},
+    );
     throwIfCancelled(signal);
     if (format.isNative) {
       await assetStore.removeAsset(copiedAsset);
@@ -82,11 +109,9 @@ export async function readDocument({
       importReport: report,
     };
   } catch (error) {
-    if (error instanceof UserError || error instanceof CancellationError)
-      throw error;
+    if (!isParserFailure(error)) throw error;
     if ((await fileSystem.getFreeByteSize()) < MIN_FREE_BYTE_SIZE)
       await assertImportSpace();
-    // Parsers fail in arbitrary ways on damaged data, for example by reading past its end.
     throw new CorruptFileError(error.stack);
   }
 }

@@ -4,3 +4,4 @@ export * from './import-file';
 export * from './export-options';
 export {getExportedLayerIds, listExportRegions} from './export-regions';
 export * from './shared/crop-marks';
+export * from './shared/page-image';

@@ -6,20 +6,25 @@ import {
   getSpreads,
   locatePage,
 } from '../../document';
-import {readDocument} from '../../formats';
+import {FORMATS, readDocument, storePageImage} from '../../formats';
 import {
   createScale,
   createTranslation,
   getBoundsCenter,
   multiplyMatrices,
 } from '../../geometry';
-import {UserError, createId} from '../../runtime';
+import {createId} from '../../runtime';
 import {AssetStore, TEMPORARY_DIRECTORY} from '../../storage';
 import {runWithProgress} from '../panels/run-with-progress';
 import {insertAndSelect} from './layer-actions';
 
-/** Imports a file, and moves the assets of its first page into the open document. */
-async function readFirstPage(editor, file, request) {
+const DRAWING_IMAGE_SIZE_PX = 3000;
+
+/**
+ * Imports a file into a temporary store, and resolves to `await extractContent(document, assetStore)`.
+ * The `assets` of that result are moved into the open document's store.
+ */
+async function extractFromFile(editor, file, request, extractContent) {
   const {services} = editor;
   const assetStore = new AssetStore(
     services.fileSystem,
@@ -32,17 +37,24 @@ async function readFirstPage(editor, file, request) {
       file,
       assetStore,
     });
+    const content = await extractContent(document, assetStore);
+    for (const asset of content.assets) {
+      await editor.assetStore.moveAssetFrom(assetStore, asset);
+    }
+    return content;
+  } finally {
+    await services.fileSystem.remove(assetStore.directory);
+  }
+}
+
+function readFirstPage(editor, file, request) {
+  return extractFromFile(editor, file, request, (document) => {
     const fragment = createFragment(
       document,
       getSpreadLayerIds(document, getSpreads(document)[0]),
     );
-    for (const asset of fragment.resources.assets.values()) {
-      await editor.assetStore.moveAssetFrom(assetStore, asset);
-    }
-    return {document, fragment};
-  } finally {
-    await services.fileSystem.remove(assetStore.directory);
-  }
+    return {document, fragment, assets: fragment.resources.assets.values()};
+  });
 }
 
 function wrapInGroup(fragment, name) {
@@ -104,23 +116,25 @@ export function pickAndPlaceFile(editor, pickFile) {
   );
 }
 
-/** Stores a picked image, and resolves to its asset for addAsset, or to null. */
-export function pickImageAsset(
-  editor,
-  pickFile = editor.services.filePicker.pickFile,
-) {
-  return runWithPickedFile(editor, pickFile, async (file, request) => {
-    const {layers, resources} = (await readFirstPage(editor, file, request))
-      .fragment;
-    if (
-      layers.length !== 1 ||
-      layers[0].type !== 'image' ||
-      layers[0].params.kind === 'raw'
-    ) {
-      throw new UserError(
-        'This file is not a single image. Use “Place file” in the Layers panel to add it.',
-      );
-    }
-    return resources.assets.get(layers[0].params.assetId);
-  });
+/** A drawing has no pixel size of its own. */
+function getImageScale({assets, sourceAssetId, pages: [{width, height}]}) {
+  const format = FORMATS.find(
+    ({id}) => id === assets.get(sourceAssetId)?.format,
+  );
+  return format?.isScalable
+    ? DRAWING_IMAGE_SIZE_PX / Math.max(width, height)
+    : 1;
+}
+
+/** Stores the first page of a picked file as one image. Resolves to `{asset, assets}` as storePageImage does, or to null. */
+export function pickImage(editor, pickFile) {
+  return runWithPickedFile(editor, pickFile, (file, request) =>
+    extractFromFile(editor, file, request, (document, assetStore) =>
+      storePageImage(
+        {...request, services: editor.services, assetStore},
+        document,
+        {scale: getImageScale(document)},
+      ),
+    ),
+  );
 }

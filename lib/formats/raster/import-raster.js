@@ -8,10 +8,11 @@ export async function importDocument({
   sourceAsset,
   assetStore,
   services,
+  options: {defersPyramid},
   signal,
   onProgress,
 }) {
-  const environment = {services, assetStore, signal, onProgress};
+  const environment = {services, assetStore, signal, onProgress, defersPyramid};
   const {asset, assets, dpi, profileBytes} = await prepareRasterAsset(
     environment,
     sourceAsset,

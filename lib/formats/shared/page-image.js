@@ -1,4 +1,9 @@
-import {getPageBounds, getSpreadLayerIds, locatePage} from '../../document';
+import {
+  createFragment,
+  getPageBounds,
+  getSpreadLayerIds,
+  locatePage,
+} from '../../document';
 import {isIdentityMatrix, toRect} from '../../geometry';
 import {
   createRenderContext,
@@ -31,7 +36,7 @@ function findSingleImageAsset(document, {page, spread}) {
 
 /**
  * Resolves to `{asset, assets, isRendered}`: one image that shows a page of an imported document,
- * and every record to add for it. A page that is just an image keeps that image and its ink values.
+ * and every record to add for it. A page that is just an image keeps that image with its profile and inks.
  * Another is rendered within `bounds` at `scale`, or lower if that would be very large.
  */
 export async function storePageImage(
@@ -42,10 +47,11 @@ export async function storePageImage(
   const location = locatePage(document, document.pages[pageIndex].id);
   const singleAsset = findSingleImageAsset(document, location);
   if (singleAsset) {
-    const assets = [
-      singleAsset,
-      document.assets.get(singleAsset.inkAssetId),
-    ].filter(Boolean);
+    const {resources} = createFragment(
+      document,
+      getSpreadLayerIds(document, location.spread),
+    );
+    const assets = [...resources.assets.values()];
     return {asset: singleAsset, assets, isRendered: false};
   }
   const region = bounds ?? getPageBounds(location);

@@ -99,12 +99,13 @@ async function writeTile({fileSystem, assetStore}, key, image) {
 
 /**
  * Decodes a newly stored image, and returns its asset with `width` and `height`. The pyramid of a
- * large image is written now, so that the editor never holds it in memory as a whole.
+ * large image is written now, so that the editor never holds it in memory as a whole. With
+ * `defersPyramid`, as for the many images of a layout, each level is written when it is first shown.
  */
 export async function prepareImageAsset(
   environment,
   storedAsset,
-  {signal, onProgress} = {},
+  {signal, onProgress, defersPyramid = false} = {},
 ) {
   const fullImage = await decodeImageAsset(environment, storedAsset);
   const asset = {
@@ -113,7 +114,7 @@ export async function prepareImageAsset(
     height: fullImage.height(),
   };
   const pixelCount = asset.width * asset.height;
-  if (!needsStoredPyramid(asset)) {
+  if (defersPyramid || !needsStoredPyramid(asset)) {
     fullImage.dispose();
     return asset;
   }

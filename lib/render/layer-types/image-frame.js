@@ -11,6 +11,7 @@ import {
 } from '../../geometry';
 import {drawImageAsset} from '../images';
 import {ClipOp, createSkiaPath, runInScope, toSkiaMatrix} from '../skia';
+import {drawPlaceholderLabel} from '../text/placeholder-label';
 import {drawSubpaths} from '../vector';
 
 const MISSING_LINK_FILL = createSolidPaint(createColor('gray', [0.8]));
@@ -50,7 +51,8 @@ export const imageFrameLayerType = {
 
   *draw(canvas, layer, view) {
     const {context} = view;
-    const {assetId, contentTransform, stroke, fillRule} = layer.params;
+    const {assetId, contentTransform, missingLinkName, stroke, fillRule} =
+      layer.params;
     const {subpaths} = layer.payload;
     const background = getImageFrameFill(layer);
     if (background)
@@ -76,6 +78,13 @@ export const imageFrameLayerType = {
       );
       canvas.restoreToCount(saveCount);
     }
+    if (!assetId && missingLinkName)
+      yield* drawPlaceholderLabel(
+        canvas,
+        missingLinkName,
+        getFrame(layer),
+        context,
+      );
     if (stroke)
       drawSubpaths(canvas, context, subpaths, {fill: null, stroke, fillRule});
   },

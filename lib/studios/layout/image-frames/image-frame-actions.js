@@ -1,11 +1,12 @@
 import {createStore} from 'zustand';
 
 import {
+  addAsset,
   fitFrameImage,
   relinkFrameImages,
   setFrameImage,
 } from '../../../document';
-import {pickImageAsset} from '../../../editor';
+import {pickImage} from '../../../editor';
 
 /** An editor resource with the shape of new frames: a key of SHAPES, 'rounded' or 'freehand'. */
 export function createFrameShapeStore() {
@@ -15,16 +16,17 @@ export function createFrameShapeStore() {
 export function getImageSourceItems(editor, layerId) {
   const {photoPicker, filePicker} = editor.services;
   async function chooseImage(pickFile) {
-    const asset = await pickImageAsset(editor, pickFile);
-    if (!asset) return;
-    if (editor.getDocument().layers.get(layerId).params.missingLinkName)
-      editor.execute('Relink image', (draft) =>
-        relinkFrameImages(draft, {layerId, asset}),
-      );
-    else
-      editor.execute('Place image', (draft) =>
-        setFrameImage(draft, {layerId, asset}),
-      );
+    const image = await pickImage(editor, pickFile);
+    if (!image) return;
+    const isMissing = editor.getDocument().layers.get(layerId)
+      .params.missingLinkName;
+    editor.execute(isMissing ? 'Relink image' : 'Place image', (draft) => {
+      image.assets.forEach((asset) => addAsset(draft, {asset}));
+      (isMissing ? relinkFrameImages : setFrameImage)(draft, {
+        layerId,
+        asset: image.asset,
+      });
+    });
   }
   return [
     {
