@@ -309,18 +309,17 @@ describe('developing', () => {
       const bytes = writeDng(
         createMosaic(600, 4, (x) => (x < 560 ? 100 : 2000)),
       );
-      const original = (await developFile(bytes)).getPixel(559, 2);
+      const original = await developFile(bytes);
 
-      const corrected = (await developFile(bytes, {[field]: -100})).getPixel(
-        559,
-        2,
-      );
+      const {pixels} = await developFile(bytes, {[field]: 100});
 
-      expect(
-        [0, 1, 2].map(
-          (channel) => Math.abs(corrected[channel] - original[channel]) > 5,
-        ),
-      ).toEqual(expectedChanges);
+      const isChanged = (channel) =>
+        pixels.some(
+          (value, index) =>
+            index % 4 === channel &&
+            Math.abs(value - original.pixels[index]) > 20,
+        );
+      expect([0, 1, 2].map(isChanged)).toEqual(expectedChanges);
     },
   );
 

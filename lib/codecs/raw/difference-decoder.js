@@ -21,6 +21,21 @@ function decodeDifference(symbol, extraBits) {
     : value - (1 << length) + Number(omittedCount === 0);
 }
 
+function fillDifferences(differences, {symbol, length, totalLength, prefix}) {
+  const span = 1 << (FAST_BIT_COUNT - totalLength);
+  let index = prefix >> (16 - FAST_BIT_COUNT);
+  for (
+    let extraBits = 0;
+    extraBits < 1 << (totalLength - length);
+    extraBits += 1
+  ) {
+    const entry =
+      (decodeDifference(symbol, extraBits) << DIFFERENCE_SHIFT) | totalLength;
+    for (const end = index + span; index < end; index += 1)
+      differences[index] = entry;
+  }
+}
+
 /** `counts` gives the number of codes of each length from 1 to 16, as in a JPEG file. */
 export function createHuffmanTable(counts, symbols) {
   // By the next 16 bits: the code's length and symbol. By the next 12: the whole difference, if it fits.
@@ -33,21 +48,8 @@ export function createHuffmanTable(counts, symbols) {
     for (const symbol of symbols.slice(symbolIndex, symbolIndex + count)) {
       codes.fill((length << 8) | symbol, prefix, prefix + (1 << (16 - length)));
       const totalLength = length + getExtraBitCount(symbol);
-      const span =
-        totalLength <= FAST_BIT_COUNT ? 1 << (FAST_BIT_COUNT - totalLength) : 0;
-      for (
-        let extraBits = 0;
-        span > 0 && extraBits < 2 ** (totalLength - length);
-        extraBits += 1
-      ) {
-        const start = (prefix >> (16 - FAST_BIT_COUNT)) + extraBits * span;
-        differences.fill(
-          (decodeDifference(symbol, extraBits) << DIFFERENCE_SHIFT) |
-            totalLength,
-          start,
-          start + span,
-        );
-      }
+      if (totalLength <= FAST_BIT_COUNT)
+        fillDifferences(differences, {symbol, length, totalLength, prefix});
       prefix += 1 << (16 - length);
     }
     symbolIndex += count;

@@ -43,6 +43,7 @@ float3 readCamera(float2 position) {
 }`;
 
 // A saturated channel is at least as bright as the other two. With two saturated, the color is unknown.
+// The conditions only skip stages that would change nothing.
 const DEVELOP_SOURCE = `
 float3 recoverHighlights(float3 color) {
   float3 saturation = smoothstep(0.88, 0.98, color / balance);
@@ -50,27 +51,32 @@ float3 recoverHighlights(float3 color) {
   float3 pairs = min(saturation, saturation.gbr);
   return mix(c, float3(max(c.r, max(c.g, c.b))), max(pairs.r, max(pairs.g, pairs.b)));
 }
-half4 main(float2 position) {
-  float2 offset = position - halfSize;
-  float3 camera = recoverHighlights(readCamera(position)) * getShadingGain(position);
-  float3 c = max(camera * cameraToSrgb, 0) * gain * exp2(vignetting * dot(offset, offset));
-  float light = dot(c, float3(0.2126, 0.7152, 0.0722));
-  c *= exp2(shadows / (1 + light * 10) + highlights * light * light / (light * light + 1));
-
-  c = encodeSrgb(c * (1 + c * shoulder) / (1 + c));
-  c = mix(c, smoothstep(0, 1, c), contrast);
-  float3 dark = (1 - c) * (1 - c);
-  c += whites * c * c * c + blacks * dark * dark;
+float3 finishColor(float3 color) {
+  float3 dark = (1 - color) * (1 - color);
+  float3 c = color + whites * color * color * color + blacks * dark * dark;
   float high = max(c.r, max(c.g, c.b));
   c += (c - dot(c, float3(0.3, 0.59, 0.11))) * vibrance * (1 - high + min(c.r, min(c.g, c.b)));
-
   c = mix(c, float3(1, 0, 0), showsClipping * step(0.997, high));
-  return half4(saturate(mix(c, float3(0, 0.3, 1), showsClipping * step(high, 0.005))), 1);
+  return mix(c, float3(0, 0.3, 1), showsClipping * step(high, 0.005));
+}
+half4 main(float2 position) {
+  float3 c = readCamera(position);
+  if (any(greaterThan(c, 0.88 * balance))) c = recoverHighlights(c);
+  c = max(applyShading(c, position) * cameraToSrgb, 0) * gain;
+  if (vignetting != 0) c *= exp2(vignetting * dot(position - halfSize, position - halfSize));
+  if (float2(shadows, highlights) != float2(0)) {
+    float light = dot(c, float3(0.2126, 0.7152, 0.0722));
+    c *= exp2(shadows / (1 + light * 10) + highlights * light * light / (light * light + 1));
+  }
+  c = encodeSrgb(c * (1 + c * shoulder) / (1 + c));
+  c += contrast * c * (1 - c) * (2 * c - 1);
+  if (float4(whites, blacks, vibrance, showsClipping) != float4(0)) c = finishColor(c);
+  return half4(saturate(c), 1);
 }`;
 
 const SHADING_SOURCE = `
 uniform shader gainMap;
-float3 getShadingGain(float2 position) { return gainMap.eval(position).rga; }`;
+float3 applyShading(float3 color, float2 position) { return color * gainMap.eval(position).rga; }`;
 
 /** Returns SkSL from sensor data to sRGB. It keeps floating-point precision up to its result. */
 export function getDevelopSource({isDemosaiced, hasGainMap}) {
@@ -90,7 +96,7 @@ uniform float whites;
 uniform float blacks;
 uniform float vibrance;
 uniform float showsClipping;
-${hasGainMap ? SHADING_SOURCE : 'float3 getShadingGain(float2 position) { return float3(1); }'}
+${hasGainMap ? SHADING_SOURCE : 'float3 applyShading(float3 color, float2 position) { return color; }'}
 ${SRGB_SOURCE}
 ${isDemosaiced ? DEMOSAIC_SOURCE : AVERAGE_SOURCE}
 ${DEVELOP_SOURCE}`;
