@@ -19,7 +19,6 @@ import {
   createInkColor,
   createInkFill,
   exportDocument,
-  readPdfSyntax,
 } from '../support/exporting';
 import {
   GPS_SEGMENTS,
@@ -27,6 +26,7 @@ import {
   createCmykJpeg,
   insertJpegSegments,
 } from '../support/jpeg';
+import {readPdfSyntax} from '../support/pdf-syntax';
 import {encodePixels, getMaxDifference} from '../support/pixels';
 import {createTextDocument, layOutDocument} from '../support/text';
 

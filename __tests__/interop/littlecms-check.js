@@ -95,7 +95,6 @@ function getMeanDeltaE(colors, expectedColors, profileName) {
       getDeltaE(convertToLab(color), convertToLab(expectedColors[index])),
     0,
   );
-  console.error('DE', profileName, sum / colors.length);
   return sum / colors.length;
 }
 

@@ -1,5 +1,3 @@
-import {inflateSync} from 'node:zlib';
-
 import {createNodeServices} from '../../dev/stand-ins/node-services';
 import {createColor} from '../../lib/color';
 import {createSolidPaint} from '../../lib/document';
@@ -62,14 +60,4 @@ export async function importBytes(bytes, name = 'File') {
   });
   const {document, assetStore} = await repository.openDocument(id);
   return {document, services, assetStore};
-}
-
-/** Returns the syntax of a PDF that Deckle wrote, with its compressed streams expanded. */
-export function readPdfSyntax(bytes) {
-  return bytes
-    .toString('latin1')
-    .replace(
-      /(?<=\/FlateDecode \/Length \d+>>\nstream\n)[^]*?(?=\nendstream)/g,
-      (data) => inflateSync(Buffer.from(data, 'latin1')).toString('latin1'),
-    );
 }

@@ -132,6 +132,7 @@ async function writeExport(format, request) {
  * Exports a document to a file in a temporary directory of its own, and resolves to `{path,
  * fileName, mimeType, byteSize, report}`. A failed or cancelled export leaves no file.
  * With `confirmFindings(findings)`, a print export is preflighted, and goes on if that resolves to true.
+ * `textEngine` is that of the open document, whose layouts are then not computed again.
  */
 export async function exportFile({
   services,
@@ -141,6 +142,7 @@ export async function exportFile({
   signal,
   onProgress = () => {},
   confirmFindings,
+  textEngine,
 }) {
   const options = resolveExportOptions(document, {
     ...getDefaultExportOptions(document),
@@ -153,6 +155,7 @@ export async function exportFile({
     options,
   );
   try {
+    if (textEngine) getTextEngine(context).reuseLayouts(textEngine);
     if (!format.isNative) await runTask(layOutSizedText(context), signal);
     const regions = await listExportRegions(context, options, signal);
     const pageIndexes = options.layerIds

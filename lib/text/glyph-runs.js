@@ -91,12 +91,29 @@ function appendGlyph(run, glyph, x, y) {
   run.glyphTexts.push(glyph.text);
 }
 
+/** Like forEachGlyph with appendGlyph, without their two calls for each glyph of a book. */
+function appendPiece(
+  {glyphIds, positions, glyphTexts},
+  {piece: {glyphs, level}, x},
+  baseline,
+) {
+  const lastIndex = glyphs.length - 1;
+  let glyphX = x;
+  for (let index = 0; index <= lastIndex; index += 1) {
+    const glyph = glyphs[level % 2 === 1 ? lastIndex - index : index];
+    if (glyph.id !== null) {
+      glyphIds.push(glyph.id);
+      positions.push(glyphX + glyph.x, baseline + glyph.y);
+      glyphTexts.push(glyph.text);
+    }
+    glyphX += glyph.advance;
+  }
+}
+
 function getStraightRuns(placements, baseline) {
   const runs = [];
   let run = null;
   let previous = null;
-  const visitGlyph = (glyph, x) =>
-    appendGlyph(run, glyph, x + glyph.x, baseline + glyph.y);
   placements.forEach((placement) => {
     const {piece} = placement;
     if (
@@ -109,7 +126,7 @@ function getStraightRuns(placements, baseline) {
       runs.push(run);
     }
     previous = piece;
-    forEachGlyph(placement, visitGlyph);
+    appendPiece(run, placement, baseline);
   });
   return runs;
 }

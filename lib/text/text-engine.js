@@ -78,6 +78,16 @@ export class TextEngine {
     return engine;
   }
 
+  /** Takes over the fonts, shaped text and frames of an engine for a variant of the document. */
+  reuseLayouts({fontLoader, typesetter, cachedFrames}) {
+    if (!typesetter.hasSameStyles(this.document)) return;
+    Object.assign(this, {
+      fontLoader,
+      typesetter,
+      cachedFrames: new Map(cachedFrames),
+    });
+  }
+
   setDocument(document, changedLayerIds) {
     const previous = this.document;
     this.document = document;

@@ -5,13 +5,29 @@ const MISSING_GLYPH_ID = 0;
 
 const problemsByLayout = new WeakMap();
 
+// All occurrences of a word share one piece, so most have been checked before.
+const checkedPieces = new WeakMap();
+
+function hasProblem(piece) {
+  if (piece.kind !== 'word') return false;
+  let result = checkedPieces.get(piece);
+  if (result === undefined) {
+    const {style, font, glyphs} = piece;
+    result =
+      Boolean(style.isSubstitute) ||
+      font !== style.font ||
+      glyphs.some(({id}) => id === MISSING_GLYPH_ID);
+    checkedPieces.set(piece, result);
+  }
+  return result;
+}
+
 function findProblems({lines}) {
   const missingFonts = new Set();
   const substitutedCharacters = new Set();
   const missingCharacters = new Set();
-  new Set(lines.flatMap(({pieces}) => pieces)).forEach(
-    ({kind, style, font, glyphs}) => {
-      if (kind !== 'word') return;
+  new Set(lines.flatMap(({pieces}) => pieces.filter(hasProblem))).forEach(
+    ({style, font, glyphs}) => {
       if (style.isSubstitute) missingFonts.add(style.format.fontFamily);
       glyphs.forEach(({id, text, advance}) => {
         if (id === MISSING_GLYPH_ID) missingCharacters.add(text);

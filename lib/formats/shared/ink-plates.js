@@ -9,6 +9,7 @@ import {
   createImageFromPixels,
   decodeImageAsset,
   getMaskItems,
+  getTextEngine,
   readImagePixels,
 } from '../../render';
 import {IDENTITY_MATRIX} from '../../geometry';
@@ -52,6 +53,7 @@ class PlateContext extends RenderContext {
     });
     this.plate = plate;
     this.scene = context.scene;
+    getTextEngine(this).reuseLayouts(getTextEngine(context));
   }
 
   getDisplayColor(color) {

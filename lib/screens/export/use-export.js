@@ -1,7 +1,16 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 import {useCancellableTask} from '../../components';
 import {exportFile} from '../../formats';
+import {getTextEngine} from '../../render';
+import {runTask} from '../../runtime';
+import {useAsyncResult} from './use-async-result';
+
+function* layOutStories(textEngine) {
+  for (const {id, frameIds} of textEngine.document.stories.values()) {
+    if (frameIds.length > 1) yield* textEngine.layOutStory(id);
+  }
+}
 
 /**
  * Runs an export of the editor's document. While preflight waits for an answer, `preflight` is
@@ -14,6 +23,14 @@ export function useExport(editor) {
   );
   const [exportedFile, setExportedFile] = useState(null);
   const [preflight, setPreflight] = useState(null);
+  const textEngine = getTextEngine(editor.context);
+  // The text is laid out while the user fills in the form.
+  useAsyncResult(
+    useCallback(
+      (signal) => runTask(layOutStories(textEngine), signal),
+      [textEngine],
+    ),
+  );
   // Leaving the screen ends an export that waits for its answer.
   useEffect(() => () => preflight?.answer(false), [preflight]);
 
@@ -33,6 +50,7 @@ export function useExport(editor) {
           assetStore,
           options,
           confirmFindings,
+          textEngine,
         }),
       ),
     );

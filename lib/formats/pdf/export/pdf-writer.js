@@ -87,9 +87,10 @@ export class PdfWriter {
   }
 
   /** `data` is bytes or PDF syntax. */
-  addStream(dictionary, data) {
+  addStream(dictionary, data, {isCompressed = true} = {}) {
     const bytes = typeof data === 'string' ? strToU8(data, true) : data;
-    return bytes.length < MIN_COMPRESSED_BYTE_SIZE ||
+    return !isCompressed ||
+      bytes.length < MIN_COMPRESSED_BYTE_SIZE ||
       bytes.length > MAX_COMPRESSED_BYTE_SIZE
       ? this.addEncodedStream(dictionary, [bytes])
       : this.addEncodedStream({...dictionary, Filter: '/FlateDecode'}, [

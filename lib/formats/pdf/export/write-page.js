@@ -85,6 +85,9 @@ export async function writePage({spread, bounds}, parentId, exporter) {
       CS: options.isPrint ? '/DeviceCMYK' : colors.getSrgbSpace().value,
     },
     Resources: listResources(content),
-    Contents: formatReference(writer.addStream({}, content)),
+    // Compressing takes a third of the time of a book, and saves little beside the images of a print file.
+    Contents: formatReference(
+      writer.addStream({}, content, {isCompressed: !options.isPrint}),
+    ),
   });
 }
