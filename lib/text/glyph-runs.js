@@ -4,7 +4,6 @@ import {
   createPolygonSubpath,
   createRotation,
   getBoundsCorners,
-  isIdentityMatrix,
   multiplyMatrices,
   toRadians,
 } from '../geometry';
@@ -36,11 +35,12 @@ const STRIKETHROUGH_HEIGHT_EMS = 0.3;
 function getGlyphMatrix({font, style: {format}}, angle) {
   const skew =
     format.isItalic && !font.face.isItalic ? SYNTHETIC_ITALIC_SKEW : 0;
-  const matrix = multiplyMatrices(
+  if (!skew && !angle && !format.rotationDeg && format.horizontalScale === 1)
+    return null;
+  return multiplyMatrices(
     createRotation(angle + toRadians(format.rotationDeg)),
     [format.horizontalScale, 0, skew, 1, 0, 0],
   );
-  return isIdentityMatrix(matrix) ? null : matrix;
 }
 
 /** A family without a bold face is emboldened by a stroke. */
@@ -194,24 +194,20 @@ function getDecorationRuns(placements, {baseline, path, property, getTop}) {
 export function getLineGlyphRuns(line, path = null) {
   const {baseline} = line;
   const placements = placePieces(line);
-  return [
-    ...getDecorationRuns(placements, {
-      baseline,
-      path,
-      property: 'isUnderlined',
-      getTop: (font) => font.underlinePosition + font.underlineThickness / 2,
-    }),
-    ...(path
-      ? getPathRuns(placements, path)
-      : getStraightRuns(placements, baseline)
-    ).filter(({glyphIds}) => glyphIds.length > 0),
-    ...getDecorationRuns(placements, {
-      baseline,
-      path,
-      property: 'isStruckThrough',
-      getTop: () => STRIKETHROUGH_HEIGHT_EMS,
-    }),
-  ];
+  const runs = path
+    ? getPathRuns(placements, path)
+    : getStraightRuns(placements, baseline);
+  const getDecoration = (property, getTop) =>
+    runs.some(({format}) => format[property])
+      ? getDecorationRuns(placements, {baseline, path, property, getTop})
+      : [];
+  return getDecoration(
+    'isUnderlined',
+    (font) => font.underlinePosition + font.underlineThickness / 2,
+  ).concat(
+    runs.filter(({glyphIds}) => glyphIds.length > 0),
+    getDecoration('isStruckThrough', () => STRIKETHROUGH_HEIGHT_EMS),
+  );
 }
 
 export function getGlyphRuns({lines, path}) {

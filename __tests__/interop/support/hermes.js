@@ -56,6 +56,7 @@ export function runOnHermes(name, inputFiles = {}) {
     execFileSync(HERMES_PATH, ['-w', '-O0', bundlePath], {
       encoding: 'utf8',
       timeout: 120000,
+      maxBuffer: 1 << 26,
     }),
   );
   if (error) throw new Error(`${name} failed on Hermes: ${error}`);

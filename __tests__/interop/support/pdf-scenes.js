@@ -108,8 +108,8 @@ function createImageScene(
       format,
       getPixel: (x, y) => [
         60 + x,
-        60 + y,
-        x < 40 ? 70 : 170,
+        90 + y,
+        x < 40 ? 85 : 150,
         format === ImageFormat.PNG && y > 60 ? 90 : 255,
       ],
     });

@@ -9,7 +9,7 @@ const ITALIC_FLAG = 64;
 /** Returns a two-byte code for a literal string. A slash is escaped so that it cannot start a resource name. */
 function formatGlyphCode(code) {
   return String.fromCharCode(code >> 8, code & 255).replace(
-    /[\\()/\r\n]/g,
+    /[\\()/\r\n\x80-\xff]/g,
     (character) => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
   );
 }

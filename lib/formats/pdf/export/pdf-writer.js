@@ -1,4 +1,4 @@
-import {strToU8, zlibSync} from 'fflate';
+import {zlibSync} from 'fflate';
 
 import {concatenateBytes} from '../../../runtime';
 import {formatReference, formatValue, toBox} from './syntax';
@@ -39,7 +39,7 @@ export class PdfWriter {
     this.writtenByteSize = 0;
     this.objectOffsets = [];
     this.sharedObjectIds = new Map();
-    this.appendText('%PDF-1.6\n%\xe2\xe3\xcf\xd3\n');
+    this.appendText('%PDF-1.6\n%éééé\n');
   }
 
   appendBytes(bytes) {
@@ -48,7 +48,7 @@ export class PdfWriter {
   }
 
   appendText(text) {
-    this.appendBytes(strToU8(text, true));
+    this.appendBytes(new TextEncoder().encode(text));
   }
 
   /** Returns the id of an object that is written later. */
@@ -88,7 +88,8 @@ export class PdfWriter {
 
   /** `data` is bytes or PDF syntax. */
   addStream(dictionary, data, {isCompressed = true} = {}) {
-    const bytes = typeof data === 'string' ? strToU8(data, true) : data;
+    const bytes =
+      typeof data === 'string' ? new TextEncoder().encode(data) : data;
     return !isCompressed ||
       bytes.length < MIN_COMPRESSED_BYTE_SIZE ||
       bytes.length > MAX_COMPRESSED_BYTE_SIZE

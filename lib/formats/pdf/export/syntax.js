@@ -5,7 +5,7 @@ import {
   toRect,
 } from '../../../geometry';
 
-// PDF syntax is built as strings with one character per byte. Every operator ends with a space or newline.
+// PDF syntax is built as ASCII strings. Every operator ends with a space or newline.
 
 const MAX_NUMBER = 2e9;
 
