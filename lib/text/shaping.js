@@ -1,12 +1,15 @@
 import {mirrorText} from './bidi';
 
 const MAX_CACHED_SHAPE_COUNT = 50000;
+const ASCII_PATTERN = /^[ -~]*$/;
+// ASCII has no combining marks, and in some fonts the lookups that position them take most of the time.
+const NO_MARK_FEATURES = {mark: false, mkmk: false};
 
 function shapeWithFontkit({source}, text, {features, isRtl}) {
   // fontkit adds its default features to the object that it is given.
   const run = source.layout(
     isRtl ? mirrorText(text) : text,
-    {...features},
+    {...features, ...(ASCII_PATTERN.test(text) && NO_MARK_FEATURES)},
     undefined,
     undefined,
     isRtl ? 'rtl' : 'ltr',

@@ -8,7 +8,8 @@ export const MESSAGES = {
     'This InDesign file is a book or a library. Import one of its documents, as INDD or IDML.',
   unknownObject: `An object was not understood and was left out. ${IDML_ADVICE}`,
   unknownTable: `A table was not understood, so only its text was kept. ${IDML_ADVICE}`,
-  otherDocuments: (fileName) =>
+  invalidSetting: 'Some formatting in this file has invalid values, which were ignored.',
+ otherDocuments: (fileName) =>
     `This archive holds several documents. Only “${fileName}” was imported.`,
 
   spreadOrder:

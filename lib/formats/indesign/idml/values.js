@@ -1,5 +1,7 @@
 import {IDENTITY_MATRIX} from '../../../geometry';
+import {CorruptFileError} from '../../../runtime';
 import {findChild, findChildren, getTextContent} from '../../shared/xml';
+import {MESSAGES} from '../messages';
 import {assertValid} from '../publication';
 
 const MAX_NUMBER = 1e12;
@@ -101,8 +103,7 @@ const VALUE_PARSERS = {
 };
 
 /** Returns the Attributes of `element` that `declarations` lists under `prefix` and their name. */
-export function readAttributes(
-  {dashedStyles},
+export function readAttributes({dashedStyles, messages},
   element,
   declarations,
   prefix = '',
@@ -115,7 +116,13 @@ export function readAttributes(
     const type = declarations[prefix + name][1];
     const parseValue =
       (typeof type === 'string' && VALUE_PARSERS[type]) || parseName;
-    attributes[prefix + name] = parseValue(text, {property, dashedStyles});
+    try {
+      attributes[prefix + name] = parseValue(text, {property, dashedStyles});
+    } catch (error) {
+      // Other programs write IDML with values such as "50%" for a length.
+      if (!(error instanceof CorruptFileError)) throw error;
+      messages.add(MESSAGES.invalidSetting);
+    }
   }
   const isDeclared = (name) => Array.isArray(declarations[prefix + name]);
   Object.keys(element.attributes).forEach((name) => {
