@@ -15,6 +15,7 @@ import {
   movePage,
   overrideMasterLayers,
   replaceMatches,
+  setFirstPageSide,
   updatePages,
 } from '../../lib/document';
 import {createRectangleLayer, createTestDocument} from '../support/documents';
@@ -46,6 +47,14 @@ describe('facing pages', () => {
     );
 
     expect(pages.map(({margins}) => margins.left)).toEqual([20, 5, 20, 5]);
+  });
+
+  it('change sides when the document starts on a left page', () => {
+    const {pages} = applyCommands(createBooklet(), (draft) =>
+      setFirstPageSide(draft, {startsOnLeftPage: true}),
+    );
+
+    expect(pages.map(({margins}) => margins.left)).toEqual([5, 20, 5]);
   });
 
   it('take the matching side of their master when they are reordered', () => {

@@ -1,4 +1,8 @@
-import {createGroupLayer, updateLayer} from '../../lib/document';
+import {
+  createContainerLayer,
+  createGroupLayer,
+  updateLayer,
+} from '../../lib/document';
 import {
   alignSelection,
   distributeSelection,
@@ -54,6 +58,16 @@ describe('selection', () => {
     dragPointer(editor, [{x: 150, y: 150}]);
 
     expect(getSelectedIds()).toEqual([first.id]);
+  });
+
+  it('passes through the container of a named layer', async () => {
+    const container = createContainerLayer({name: 'Photos'});
+    const child = createRectangleLayer({parentId: container.id});
+    await openWithMoveTool([container, child]);
+
+    dragPointer(editor, [{x: 50, y: 50}]);
+
+    expect(getSelectedIds()).toEqual([child.id]);
   });
 
   it('skips a locked layer', () => {

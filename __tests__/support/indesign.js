@@ -1,25 +1,14 @@
 import {createIdml, formatItem} from '../../dev/fixtures/idml';
 import {createNodeGraphics} from '../../dev/stand-ins/node-graphics';
-import {createNodeServices} from '../../dev/stand-ins/node-services';
 import {getLayerMatrix, getStoryText} from '../../lib/document';
-import {importFile} from '../../lib/formats';
 import {createRenderContext, getTextEngine} from '../../lib/render';
 import {runTask} from '../../lib/runtime';
-import {DocumentRepository} from '../../lib/storage';
-import {createPickedFile} from './documents';
+import {importBytes} from './exporting';
 import {encodePixels} from './pixels';
 
 /** Imports a file and opens it again. Resolves to `{document, services, assetStore, layers, report}`. */
-export async function importBytes(bytes, request) {
-  const services = await createNodeServices();
-  const repository = new DocumentRepository(services);
-  const {id} = await importFile({
-    ...request,
-    services,
-    repository,
-    file: createPickedFile('Book', bytes),
-  });
-  const {document, assetStore} = await repository.openDocument(id);
+export async function importPublication(bytes) {
+  const {document, services, assetStore} = await importBytes(bytes);
   return {
     document,
     services,
@@ -32,7 +21,7 @@ export async function importBytes(bytes, request) {
 }
 
 export function importIdml(options) {
-  return importBytes(createIdml(options));
+  return importPublication(createIdml(options));
 }
 
 /** Imports the story "body" in one frame of 160 × 200 at (20, 30). */

@@ -12,7 +12,7 @@ import {
   createTwoColorPng,
   findLayer,
   getLayerPosition,
-  importBytes,
+  importPublication,
 } from '../../support/indesign';
 
 // The emoji takes two code units but one position, and the last run spans several database pages.
@@ -74,12 +74,14 @@ it.each([
       formatParagraphs({}, runs),
     );
     const expected = summarizeImport(
-      await importBytes(createIdml(describeIdmlBook({pageCount: 3, story}))),
+      await importPublication(
+        createIdml(describeIdmlBook({pageCount: 3, story})),
+      ),
     );
 
     expect(
       summarizeImport(
-        await importBytes(createInddBook({...options, runs: RUNS})),
+        await importPublication(createInddBook({...options, runs: RUNS})),
       ),
     ).toEqual(expected);
   },
@@ -91,7 +93,7 @@ describe('a frame with a linked image', () => {
 
   beforeAll(async () => {
     const previewBytes = await createTwoColorPng(8, 4);
-    const imported = await importBytes(
+    const imported = await importPublication(
       createInddBook({
         addFirstPageItems: (writer) => [writer.addImageFrame(previewBytes)],
       }),
@@ -120,7 +122,7 @@ describe('a frame with a linked image', () => {
 });
 
 it('reports an object of an unknown class, and imports the others', async () => {
-  const {layers, report} = await importBytes(
+  const {layers, report} = await importPublication(
     createInddBook({
       addFirstPageItems: (writer) => [writer.addObject(0xabcde)],
     }),
@@ -131,7 +133,7 @@ it('reports an object of an unknown class, and imports the others', async () => 
 });
 
 it('refuses a file from before CS4 with the advice to export IDML', async () => {
-  await expect(importBytes(createInddBook({version: 5}))).rejects.toThrow(
+  await expect(importPublication(createInddBook({version: 5}))).rejects.toThrow(
     /before CS4.*export the document as IDML/,
   );
 });

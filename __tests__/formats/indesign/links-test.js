@@ -15,7 +15,7 @@ import {relinkFrameImages} from '../../../lib/document';
 import {
   createTwoColorPng,
   findLayer,
-  importBytes,
+  importPublication,
   importIdml,
 } from '../../support/indesign';
 import {renderPage} from '../../support/rendering';
@@ -38,7 +38,7 @@ async function renderImageHalves(imported) {
 }
 
 function importPackage(linkName, files) {
-  return importBytes(
+  return importPublication(
     zipSync({
       'Job Folder/Job.idml': createIdml({
         items: [formatImageFrame({name: linkName})],
@@ -120,7 +120,7 @@ describe('packages', () => {
 
   it('links the images of an INDD file', async () => {
     const previewBytes = await createTwoColorPng(4, 2);
-    const imported = await importBytes(
+    const imported = await importPublication(
       zipSync({
         'Job.indd': createInddBook({
           addFirstPageItems: (writer) => [writer.addImageFrame(previewBytes)],

@@ -181,6 +181,20 @@ describe('stories', () => {
     ).toEqual([undefined, 'frame', undefined]);
   });
 
+  it('ignores and reports a setting with an invalid value', async () => {
+    const imported = await importStory(
+      formatBody(
+        formatParagraphs(
+          {},
+          formatRun({PointSize: '100%'}, formatText('Text')),
+        ),
+      ),
+    );
+
+    expect(getBodyParagraphs(imported)[0].runs[0].format).toEqual({});
+    expect(imported.report).toContain('invalid values');
+  });
+
   it('reports a missing font with its substitute', async () => {
     const {report} = await importStory(
       formatStory(

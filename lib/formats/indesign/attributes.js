@@ -74,6 +74,9 @@ export const ITEM_ATTRIBUTES = {
   GradientStrokeAngle: [0x5524, 'number'],
   StrokeWeight: [0x6e65, 'number'],
   StrokeType: [0x6e6e, 'strokeType'],
+  GapColor: [0x6e89, 'reference'],
+  OverprintFill: [0x6e6a, 'boolean'],
+  OverprintStroke: [0x6e67, 'boolean'],
   StrokeDashAndGap: [0x5a35, 'dashes'],
   StrokeAlignment: [
     0x6e8c,
@@ -231,6 +234,17 @@ export const TEXT_ATTRIBUTES = {
   BulletsAndNumberingListType: [
     0x1a401,
     {0: 'NoList', 1: 'BulletList', 2: 'NumberedList'},
+  ],
+  BulletChar: [0x1a406, 'bullet'],
+  NumberingFormat: [
+    0x1a40b,
+    {
+      0x1a477: '1, 2, 3, 4...',
+      0x1a478: 'I, II, III, IV...',
+      0x1a479: 'i, ii, iii, iv...',
+      0x1a47a: 'A, B, C, D...',
+      0x1a47b: 'a, b, c, d...',
+    },
   ],
   Hyphenation: [0x1b1f, 'boolean'],
   KeepLinesTogether: [0x1b40, 'boolean'],

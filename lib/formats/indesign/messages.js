@@ -8,8 +8,9 @@ export const MESSAGES = {
     'This InDesign file is a book or a library. Import one of its documents, as INDD or IDML.',
   unknownObject: `An object was not understood and was left out. ${IDML_ADVICE}`,
   unknownTable: `A table was not understood, so only its text was kept. ${IDML_ADVICE}`,
-  invalidSetting: 'Some formatting in this file has invalid values, which were ignored.',
- otherDocuments: (fileName) =>
+  invalidSetting:
+    'Some formatting in this file has invalid values, which were ignored.',
+  otherDocuments: (fileName) =>
     `This archive holds several documents. Only “${fileName}” was imported.`,
 
   spreadOrder:
@@ -25,6 +26,9 @@ export const MESSAGES = {
   unknownColor: 'A pasted shading or pattern fill was left out.',
   nonprinting: 'Objects that were set not to print are hidden.',
   strokeType: 'A striped, wavy or hashed stroke became a solid stroke.',
+  gapColor: 'The color between the dashes of a stroke was left out.',
+  overprint:
+    'Objects that were set to overprint now cover the inks below them.',
   arrowhead: 'Arrowheads became separate shapes.',
   cornerStyle: 'Fancy corners became beveled corners.',
   effect: (label) => `The ${label} effect was left out.`,

@@ -5,7 +5,7 @@ import {CorruptFileError} from '../../runtime';
  * What the IDML and INDD readers both produce, and convert/ turns into a document. Lengths are
  * points. Ids are those of the file, and a reference to nothing is null.
  * @typedef {object} Publication
- * @property {{hasFacingPages: boolean, bleed: number, unit: string, isForPrint: boolean, baselineGrid: {start: number, spacing: number, startsAtMargin: boolean}}} setup
+ * @property {{hasFacingPages: boolean, bleed: number, unit: string, isForPrint: boolean, firstFootnoteNumber: number, baselineGrid: {start: number, spacing: number, startsAtMargin: boolean}}} setup
  * @property {{id, name: string, isVisible: boolean, isLocked: boolean, isPrintable: boolean}[]} layers Bottom to top.
  * @property {Spread[]} spreads
  * @property {Spread[]} masterSpreads

@@ -252,7 +252,10 @@ function convertThreadText(conversion, {content, runs, frames, isCopy}) {
   return convertRuns(conversion, isCopy && threadIndex > 0 ? [] : runs, {
     pageId: layer.pageId,
     columnWidth: column.maxX - column.minX,
-    noteCounts: {footnote: 0, endnote: 0},
+    noteCounts: {
+      footnote: conversion.publication.setup.firstFootnoteNumber - 1,
+      endnote: 0,
+    },
   });
 }
 

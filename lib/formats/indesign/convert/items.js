@@ -11,7 +11,7 @@ import {
   uniteBounds,
 } from '../../../geometry';
 import {MESSAGES} from '../messages';
-import {convertPaint} from './colors';
+import {convertPaint, convertSwatchColor} from './colors';
 import {
   addMasks,
   convertTransparency,
@@ -169,6 +169,16 @@ async function addFrame(conversion, item, outline, scope) {
     );
   if (stroke && !isSupportedStrokeType(attributes.StrokeType))
     conversion.addReportEntry(MESSAGES.strokeType, layer.id);
+  if (
+    stroke?.dashes.length > 0 &&
+    convertSwatchColor(conversion, attributes.GapColor)
+  )
+    conversion.addReportEntry(MESSAGES.gapColor, layer.id);
+  if (
+    (fill && attributes.OverprintFill) ||
+    (stroke && attributes.OverprintStroke)
+  )
+    conversion.addReportEntry(MESSAGES.overprint, layer.id);
   return layer;
 }
 

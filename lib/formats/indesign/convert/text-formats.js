@@ -145,8 +145,8 @@ class TextFormats {
       );
       format.postscriptName = this.findPostscriptName(attributes, format);
       if (!format.postscriptName) this.usedFamilies.add(format.fontFamily);
-      listUnsupportedFeatures(attributes).forEach((label) =>
-        conversion.addReportEntry(MESSAGES.textFeature(label)),
+      listUnsupportedFeatures(attributes, conversion.publication).forEach(
+        (label) => conversion.addReportEntry(MESSAGES.textFeature(label)),
       );
       paragraph.runFormats.set(key, {
         styleId,

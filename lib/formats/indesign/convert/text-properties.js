@@ -6,6 +6,7 @@ import {convertSwatchColor} from './colors';
 const FONT_SIZE_RANGE_PT = [0.1, 1296];
 // InDesign stores this or more where a pair of letters has no manual kerning.
 const NO_KERNING_VALUE = 1e6;
+const BULLET_CODE = 0x2022;
 
 const CAPITALS = {AllCaps: 'all', SmallCaps: 'small', CapToSmallCap: 'small'};
 const POSITIONS = {
@@ -53,13 +54,23 @@ const UNSUPPORTED_FEATURES = Object.entries({
     SpanColumnType !== 'SingleColumn',
   'Nested and GREP styles': ({AllNestedStyles, AllGREPStyles}) =>
     AllNestedStyles > 0 || AllGREPStyles > 0,
+  'Custom bullets': ({BulletsAndNumberingListType, BulletChar = BULLET_CODE}) =>
+    BulletsAndNumberingListType === 'BulletList' && BulletChar !== BULLET_CODE,
+  'List letters and Roman numerals': ({
+    BulletsAndNumberingListType,
+    NumberingFormat = '1',
+  }) =>
+    BulletsAndNumberingListType === 'NumberedList' &&
+    /^[ai],/i.test(NumberingFormat),
+  'Gradients on text': ({FillColor}, {swatches}) =>
+    swatches.get(FillColor)?.kind === 'gradient',
   'Ruby annotations': ({RubyFlag}) => RubyFlag,
 });
 
-export function listUnsupportedFeatures(attributes) {
-  return UNSUPPORTED_FEATURES.filter(([, isUsed]) => isUsed(attributes)).map(
-    ([label]) => label,
-  );
+export function listUnsupportedFeatures(attributes, publication) {
+  return UNSUPPORTED_FEATURES.filter(([, isUsed]) =>
+    isUsed(attributes, publication),
+  ).map(([label]) => label);
 }
 
 const keepValue = (value) => value;

@@ -169,10 +169,11 @@ export function readSections(resources) {
 
 /** Returns the `setup` of a Publication, with the `pageSize` and `rulerOrigin` that spreads need. */
 export function readPreferences(resources) {
-  const [setup, view, grid] = [
+  const [setup, view, grid, footnotes] = [
     'DocumentPreference',
     'ViewPreference',
     'GridPreference',
+    'FootnoteOption',
   ].map((name) => findChildren(resources, name)[0]?.attributes ?? {});
   const bleeds = ['Top', 'Bottom', 'InsideOrLeft', 'OutsideOrRight'].map(
     (side) => parseNumber(setup[`DocumentBleed${side}Offset`]),
@@ -182,6 +183,7 @@ export function readPreferences(resources) {
     bleed: Math.max(...bleeds),
     unit: UNITS[view.HorizontalMeasurementUnits] ?? 'mm',
     isForPrint: (setup.Intent ?? 'PrintIntent') === 'PrintIntent',
+    firstFootnoteNumber: parseNumber(footnotes.StartAt, 1),
     baselineGrid: {
       start: parseNumber(grid.BaselineStart, 36),
       spacing: parseNumber(grid.BaselineDivision, 12),

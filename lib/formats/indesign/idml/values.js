@@ -99,11 +99,14 @@ const VALUE_PARSERS = {
   count: (text, {property}) => findChildren(property, 'ListItem').length,
   tabStops: (text, {property}) =>
     findChildren(property, 'ListItem').map(readTabStop),
+  bullet: (text, {property}) =>
+    parseNumber(property?.attributes.BulletCharacterValue),
   opacityStops: () => [],
 };
 
 /** Returns the Attributes of `element` that `declarations` lists under `prefix` and their name. */
-export function readAttributes({dashedStyles, messages},
+export function readAttributes(
+  {dashedStyles, messages},
   element,
   declarations,
   prefix = '',

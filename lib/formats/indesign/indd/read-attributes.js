@@ -83,6 +83,7 @@ const VALUE_READERS = {
   permille: (values) => readNumber(values) * 1000,
   reference: ([value]) => value.readReference(),
   count: ([value]) => value.readUint32(),
+  bullet: ([value]) => value.skipBytes(4).readUint32(),
   string: ([value]) => value.readString(),
   point: ([value]) => value.readPoint(),
   dashes: ([value]) => value.readDoubles(value.skipBytes(8).readUint32()),

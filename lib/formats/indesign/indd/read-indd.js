@@ -22,6 +22,7 @@ const CHUNKS = {
   documentSetup: 0x533,
   baselineGrid: 0x55f,
   units: 0x1202,
+  footnoteOptions: 0x2820,
 };
 const LOADING_PROGRESS_RATIO = 0.6;
 // The page setup of CS4 to CS5.5 is shorter, and has its fields 20 bytes earlier.
@@ -53,6 +54,8 @@ function readSetup(store) {
     bleed: Math.max(...seekToField(70).readDoubles(4)),
     isForPrint: !seekToField(142).hasBytes(4) || setup.readUint32() === 0,
     unit: UNITS[store.findChunk(id, CHUNKS.units)?.readUint32()] ?? 'mm',
+    firstFootnoteNumber:
+      store.findChunk(id, CHUNKS.footnoteOptions)?.seekTo(12).readUint32() ?? 1,
     baselineGrid: {
       start,
       spacing,
