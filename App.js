@@ -20,6 +20,14 @@ export default function App({services}) {
     app.getResource(createAccountStore).getState().refreshAccount();
   }, [app]);
 
+  useEffect(
+    () =>
+      app.services.incomingFiles.subscribe((file) =>
+        app.routerStore.getState().pushRoute('import', {file}),
+      ),
+    [app],
+  );
+
   return (
     <AppContext value={app}>
       <SafeAreaProvider>

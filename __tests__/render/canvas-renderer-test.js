@@ -199,3 +199,15 @@ it('draws the other layers when one cannot be drawn', async () => {
   expect((await readCanvas(editor)).getPixel(50, 50)).toEqual([255, 0, 0, 255]);
   expect(getMessage(editor)).toBe('The layer “Lost” could not be drawn.');
 });
+
+it('draws the other layers when the bounds of one cannot be computed', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const editor = await openTestEditor(
+    createTestDocument([
+      createImageLayer({assetId: 'unknown'}),
+      createRectangleLayer({color: [255, 0, 0]}),
+    ]),
+  );
+
+  expect((await readCanvas(editor)).getPixel(50, 50)).toEqual([255, 0, 0, 255]);
+});

@@ -11,15 +11,9 @@ import {
 import {createRange} from '../../lib/runtime';
 import {DocumentStorage, startAutosave} from '../../lib/storage';
 import {createRectangleLayer, createTestDocument} from '../support/documents';
+import {failWritesFrom} from '../support/failing-writes';
 
 const DIRECTORY = 'document';
-const WRITE_METHODS = [
-  'makeDirectory',
-  'remove',
-  'move',
-  'writeAscii',
-  'appendAscii',
-];
 
 async function storeDocument(layerCount = 40) {
   const fileSystem = createMemoryFileSystem({});
@@ -50,25 +44,6 @@ function renameLayers(document, name) {
 
 function getLayerNames(document) {
   return [...document.layers.values()].map(({name}) => name).join();
-}
-
-/** Fails every write from step `stepIndex` on. The first failing write stores half of its text. */
-function failWritesFrom(fileSystem, stepIndex) {
-  const originalMethods = {...fileSystem};
-  let stepCount = 0;
-  WRITE_METHODS.forEach((name) => {
-    fileSystem[name] = async (path, argument) => {
-      stepCount += 1;
-      if (stepCount <= stepIndex) return originalMethods[name](path, argument);
-      if (stepCount === stepIndex + 1 && name.endsWith('Ascii'))
-        await originalMethods[name](
-          path,
-          argument.slice(0, argument.length / 2),
-        );
-      throw new Error('ENOSPC');
-    };
-  });
-  return () => Object.assign(fileSystem, originalMethods);
 }
 
 async function truncateFile(fileSystem, path) {

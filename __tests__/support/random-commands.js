@@ -76,7 +76,7 @@ const COMMANDS = {
     ),
   addExposure: (layer, x, y) =>
     createInsertion(
-      createAdjustmentLayer({kind: 'exposure', values: {stops: -y / 50}}),
+      createAdjustmentLayer({kind: 'exposure', values: {stops: y / 50 - 1}}),
     ),
   paint(layer, x, y) {
     const target = layer.type === 'pixel' ? layer : createPixelLayer();

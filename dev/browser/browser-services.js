@@ -1,6 +1,7 @@
 import {createStandInApiClient} from '../stand-ins/api-client';
 import {createFakeBilling} from '../stand-ins/billing';
 import {createFakeServer} from '../stand-ins/fake-server';
+import {incomingFiles} from '../stand-ins/incoming-files';
 import {createKeyValueStore} from '../stand-ins/key-value-store';
 import {createNetwork} from '../stand-ins/network';
 import BrowserPointerInputView from './BrowserPointerInputView';
@@ -53,6 +54,7 @@ export async function createBrowserServices() {
     }),
     filePicker: {pickFile: () => pickBrowserFile()},
     photoPicker: {pickPhoto: () => pickBrowserFile('image/jpeg,image/png')},
+    incomingFiles,
     fileSharing: createBrowserFileSharing(fileSystem),
     clipboard: navigator.clipboard,
     network,

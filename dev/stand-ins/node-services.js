@@ -6,6 +6,7 @@ import {createFakeBilling} from './billing';
 import {createFakeServer} from './fake-server';
 import {createMemoryClipboard} from './clipboard';
 import {createMemoryFileSystem} from './file-system';
+import {incomingFiles} from './incoming-files';
 import {createKeyValueStore} from './key-value-store';
 import {createNetwork} from './network';
 import {createNodeGraphics} from './node-graphics';
@@ -33,6 +34,7 @@ export async function createNodeServices() {
     keyValueStore: createKeyValueStore(),
     secureStore: createKeyValueStore(),
     clipboard: createMemoryClipboard(),
+    incomingFiles,
     network: createNetwork(),
     loadBundledAsset,
   };

@@ -13,9 +13,11 @@ const styles = {
     marginTop: -12,
     marginBottom: -16,
   },
-  label: {flex: 1},
+  label: {flexGrow: 1, maxWidth: '75%'},
   input: {
     width: 104,
+    minWidth: TOUCH_TARGET_SIZE,
+    flexShrink: 1,
     height: TOUCH_TARGET_SIZE,
     padding: 0,
     textAlign: 'right',

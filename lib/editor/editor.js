@@ -266,7 +266,8 @@ export class Editor {
   }
 
   handlePointerSamples(samples) {
-    this.input.handleSamples(samples);
+    if (!this.runGuarded(() => this.input.handleSamples(samples)))
+      this.input.cancelTool();
     this.requestFrame();
   }
 

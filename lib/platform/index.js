@@ -7,6 +7,7 @@ import {fileSharing} from './file-sharing';
 import {fileSystem} from './file-system';
 import {fileTransfer} from './file-transfer';
 import {graphics} from './graphics';
+import {incomingFiles} from './incoming-files';
 import {createKeyValueStore, createSecureStore} from './key-value-stores';
 import {network} from './network';
 import {filePicker, photoPicker} from './pickers';
@@ -19,6 +20,7 @@ export function createPhoneServices({apiUrl}) {
     secureStore: createSecureStore(),
     filePicker,
     photoPicker,
+    incomingFiles,
     fileSharing,
     clipboard,
     network,

@@ -1,9 +1,11 @@
+import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import {useColors} from '../components';
 import {useApp} from '../stores';
+import ScreenErrorFallback from './ScreenErrorFallback';
 import {AccountScreen} from './account';
 import {EditorScreen} from './editor';
 import {ExportScreen} from './export';
@@ -41,7 +43,9 @@ export default function Router() {
             <View
               key={key}
               style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}>
-              <RouteScreen {...params} isActive={isActive} />
+              <ErrorBoundary FallbackComponent={ScreenErrorFallback}>
+                <RouteScreen {...params} isActive={isActive} />
+              </ErrorBoundary>
             </View>
           );
         })}

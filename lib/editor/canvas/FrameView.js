@@ -4,6 +4,16 @@ import {StyleSheet} from 'react-native';
 
 const REDRAW_DELAY_MS = 100;
 
+/** An uncaught error would end the app, so a failing overlay only keeps the previous frame. */
+function tryRecordFrame(editor) {
+  try {
+    return editor.recordFrame();
+  } catch (error) {
+    console.error(error);
+    return null;
+  }
+}
+
 /** Shows the editor's frames, recording at most one per animation frame. */
 export default function FrameView({editor}) {
   const [picture, setPicture] = useState(null);
@@ -14,7 +24,7 @@ export default function FrameView({editor}) {
     let frameRequestId = null;
     function showFrame() {
       frameRequestId = null;
-      const framePicture = editor.recordFrame();
+      const framePicture = tryRecordFrame(editor);
       if (framePicture) {
         recordedPictures.current.push(framePicture);
         setPicture(framePicture);

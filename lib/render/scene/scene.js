@@ -35,6 +35,15 @@ function mapToContainer(layer, localBounds) {
   return margin > 0 ? expandBounds(bounds, margin) : bounds;
 }
 
+/** A layer whose bounds fail is never culled, so that drawing it reports the error. */
+function getLeafBounds(layer, context) {
+  try {
+    return getLayerType(layer).getBounds(layer, context);
+  } catch {
+    return UNBOUNDED;
+  }
+}
+
 /** The bounds and spatial indexes of `context.document`, computed on demand. */
 export class Scene {
   constructor(context) {
@@ -116,7 +125,7 @@ export class Scene {
       return UNBOUNDED;
     }
     if (layer.type !== 'group') {
-      return getLayerType(layer).getBounds(layer, this.context);
+      return getLeafBounds(layer, this.context);
     }
     const childIds = getChildIds(this.context.document, layer.id);
     if (childIds.length < MIN_INDEXED_CHILD_COUNT) {

@@ -2,6 +2,7 @@ import {ScrollView, View} from 'react-native';
 
 import {useColors} from '../../components';
 import {useEditorState} from '../../editor';
+import EditorErrorBoundary from './EditorErrorBoundary';
 
 const styles = {
   above: {borderBottomWidth: 1},
@@ -34,7 +35,11 @@ export default function ContextToolbar({isAboveCanvas = false}) {
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}>
-        {toolDefinition?.Options && <toolDefinition.Options />}
+        {toolDefinition?.Options && (
+          <EditorErrorBoundary>
+            <toolDefinition.Options />
+          </EditorErrorBoundary>
+        )}
       </ScrollView>
     </View>
   );

@@ -8,6 +8,7 @@ import {
   PropertiesPanel,
   useEditor,
 } from '../../editor';
+import EditorErrorBoundary from './EditorErrorBoundary';
 
 // A phone in landscape has room for one panel at a time.
 const MIN_HEIGHT_FOR_TWO_PANELS = 600;
@@ -53,16 +54,22 @@ export default function DockedPanels({panel}) {
         <View style={styles.slot}>
           {hasOtherPanel ? (
             <PanelCloseContext value={closePanel}>
-              <panel.Component {...panel.props} />
+              <EditorErrorBoundary>
+                <panel.Component {...panel.props} />
+              </EditorErrorBoundary>
             </PanelCloseContext>
           ) : (
-            <PropertiesPanel />
+            <EditorErrorBoundary>
+              <PropertiesPanel />
+            </EditorErrorBoundary>
           )}
         </View>
       )}
       {(!isShort || showsOnlyLayers) && (
         <View style={[styles.layersSlot, {borderColor: colors.divider}]}>
-          <LayersPanel />
+          <EditorErrorBoundary>
+            <LayersPanel />
+          </EditorErrorBoundary>
         </View>
       )}
     </View>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {useColors, useDrag} from '../../components';
 import {PanelCloseContext, useEditor} from '../../editor';
+import EditorErrorBoundary from './EditorErrorBoundary';
 
 const CLOSE_DRAG_DISTANCE = 32;
 
@@ -26,7 +27,9 @@ export default function PanelSheet({panel}) {
         <View style={[styles.grip, {backgroundColor: colors.divider}]} />
       </View>
       <PanelCloseContext value={closePanel}>
-        <panel.Component {...panel.props} />
+        <EditorErrorBoundary>
+          <panel.Component {...panel.props} />
+        </EditorErrorBoundary>
       </PanelCloseContext>
     </View>
   );

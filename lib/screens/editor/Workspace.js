@@ -12,6 +12,7 @@ import {CanvasView, useEditor, useEditorState} from '../../editor';
 import {useRouter} from '../../stores';
 import ContextToolbar from './ContextToolbar';
 import DockedPanels from './DockedPanels';
+import EditorErrorBoundary from './EditorErrorBoundary';
 import EditorHeader from './EditorHeader';
 import FloatingControls from './FloatingControls';
 import PanelSheet from './PanelSheet';
@@ -64,15 +65,21 @@ export default function Workspace({isActive}) {
         <View style={styles.fill}>
           {isTablet && <ContextToolbar isAboveCanvas />}
           <CanvasView>
-            {studio.CanvasOverlay && <studio.CanvasOverlay />}
-            {editor.studios.map(
-              ({id, SharedCanvasOverlay}) =>
-                SharedCanvasOverlay && <SharedCanvasOverlay key={id} />,
-            )}
-            {toolDefinition?.CanvasOverlay && <toolDefinition.CanvasOverlay />}
-            {!hasSheet && <FloatingControls />}
+            <EditorErrorBoundary>
+              {studio.CanvasOverlay && <studio.CanvasOverlay />}
+              {editor.studios.map(
+                ({id, SharedCanvasOverlay}) =>
+                  SharedCanvasOverlay && <SharedCanvasOverlay key={id} />,
+              )}
+              {toolDefinition?.CanvasOverlay && (
+                <toolDefinition.CanvasOverlay />
+              )}
+              {!hasSheet && <FloatingControls />}
+            </EditorErrorBoundary>
           </CanvasView>
-          {!hasSheet && studio.Footer && <studio.Footer />}
+          <EditorErrorBoundary>
+            {!hasSheet && studio.Footer && <studio.Footer />}
+          </EditorErrorBoundary>
           {!isTablet && !hasSheet && <ContextToolbar />}
           {!isTablet && !hasSheet && <ToolBar />}
         </View>
@@ -81,10 +88,12 @@ export default function Workspace({isActive}) {
       {hasSheet && <PanelSheet panel={panel} />}
       {!isTablet && <StudioTabs />}
       {dialog && (
-        <dialog.Component
-          {...dialog.props}
-          onClose={() => editor.store.setState({dialog: null})}
-        />
+        <EditorErrorBoundary>
+          <dialog.Component
+            {...dialog.props}
+            onClose={() => editor.store.setState({dialog: null})}
+          />
+        </EditorErrorBoundary>
       )}
       {isConfirmingExit && (
         <ConfirmDialog

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {
   Button,
@@ -16,7 +16,8 @@ import ImportPreview from './ImportPreview';
 
 const FORMAT_LIST = IMPORT_FORMATS.map(({label}) => label).join(', ');
 
-export default function ImportScreen() {
+/** With `file`, which another app opened in Deckle, the import starts at once. */
+export default function ImportScreen({file: incomingFile}) {
   const {services, repository} = useApp();
   const {replaceRoute} = useRouter();
   const {startTask, cancelTask, isRunning, progress, errorMessage} =
@@ -49,6 +50,13 @@ export default function ImportScreen() {
     if (document?.importReport.length === 0) openDocument(document);
     else setImportedDocument(document);
   }
+
+  const importIncomingFile = useRef(
+    () => incomingFile && importFrom(() => incomingFile),
+  );
+  useEffect(() => {
+    importIncomingFile.current();
+  }, []);
 
   if (importedDocument) {
     return (

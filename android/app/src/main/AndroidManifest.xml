@@ -22,6 +22,19 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <!-- Android knows no type for INDD, IDML and Deckle files, and offers them as octet streams. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="image/*" />
+            <data android:mimeType="application/pdf" />
+            <data android:mimeType="application/postscript" />
+            <data android:mimeType="application/illustrator" />
+            <data android:mimeType="application/x-indesign" />
+            <data android:mimeType="application/vnd.adobe.indesign-idml-package" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

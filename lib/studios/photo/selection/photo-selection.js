@@ -39,7 +39,7 @@ export class PhotoAnalysis {
     const {document} = context;
     const [selectedLayer] = editor.getSelectedLayers();
     const layerBounds =
-      selectedLayer?.type === 'image' &&
+      ['image', 'ai-result'].includes(selectedLayer?.type) &&
       !selectedLayer.isClipped &&
       getVisibleLayerBounds(context, selectedLayer.id);
     Object.assign(this, {context, spread, scope, signal});
