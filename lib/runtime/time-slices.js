@@ -77,3 +77,12 @@ export function runTaskSync(task, onPromise) {
     }
   }
 }
+
+/** A task that returns the value of `promise`. */
+export function* waitForResult(promise) {
+  let result;
+  yield promise.then((value) => {
+    result = value;
+  });
+  return result;
+}

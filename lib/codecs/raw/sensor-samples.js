@@ -1,4 +1,4 @@
-import {CorruptFileError} from '../../runtime';
+import {CorruptFileError, waitForResult} from '../../runtime';
 import {copyChunkRow, unpackSamples} from '../tiff/chunks';
 import {decodeLosslessJpeg, readLosslessJpegHeader} from './lossless-jpeg';
 
@@ -56,9 +56,11 @@ export function* decodeLosslessChunk(chunk, writeRow) {
   );
 }
 
-/** `decodeJpeg(bytes)` returns `{pixels, width, height}` with RGBA bytes. */
+/** `decodeJpeg(bytes)` returns or resolves to `{pixels, width, height}`, with four bytes a pixel. */
 export function* decodeJpegChunk(chunk, writeRow, {decodeJpeg}) {
-  const {pixels, width, height} = decodeJpeg(chunk.bytes);
+  const {pixels, width, height} = yield* waitForResult(
+    Promise.resolve(decodeJpeg(chunk.bytes)),
+  );
   if (width < chunk.width)
     throw new CorruptFileError(
       `JPEG is ${width} pixels wide in a chunk of ${chunk.width}`,

@@ -13,6 +13,8 @@ import {normalizeFontName} from './font-names';
  */
 
 const ITALIC_MISMATCH_PENALTY = 1000;
+// A complete face is preferred to a subset of the same style.
+const SUBSET_PENALTY = 1;
 
 export function isFontAsset(asset) {
   return asset.format === 'font';
@@ -33,6 +35,7 @@ function findFamilyFace(faces, family, {fontWeight = 400, isItalic = false}) {
   const idealWeight = fontWeight + (fontWeight > 500 ? 1 : -1);
   const getDistance = (face) =>
     Math.abs(face.weight - idealWeight) +
+    (face.isSubset ? SUBSET_PENALTY : 0) +
     (face.isItalic === isItalic ? 0 : ITALIC_MISMATCH_PENALTY);
   return faces
     .filter((face) => normalizeFontName(face.family) === name)

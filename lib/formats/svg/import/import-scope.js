@@ -72,12 +72,3 @@ export function resolveRegion(attributes, resolvedUnits) {
 export function resolveEffectRegion(attributes, resolvedUnits) {
   return resolveRegion({...DEFAULT_REGION, ...attributes}, resolvedUnits);
 }
-
-/** A task that returns the value of `promise`. */
-export function* waitForResult(promise) {
-  let result;
-  yield promise.then((value) => {
-    result = value;
-  });
-  return result;
-}

@@ -20,7 +20,7 @@ import {
   countLayers,
   dissolvePlainGroups,
   transformNode,
-} from './layer-nodes';
+} from '../../shared/layer-nodes';
 import {SvgImporter} from './svg-importer';
 
 // The text must fit in one string, which holds 2^28 characters on the phone.

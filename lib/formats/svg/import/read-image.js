@@ -2,16 +2,15 @@ import {fromBase64} from '@exodus/bytes/base64.js';
 
 import {createImageLayer} from '../../../document';
 import {createBounds} from '../../../geometry';
-import {CorruptFileError} from '../../../runtime';
+import {CorruptFileError, waitForResult} from '../../../runtime';
 import {prepareRasterAsset} from '../../raster/raster-asset';
 import {decodeXml, parseXml} from '../../shared/xml';
-import {waitForResult} from './import-scope';
 import {
   clipNodeToRect,
   createGroupNode,
   createLayerNode,
   transformNode,
-} from './layer-nodes';
+} from '../../shared/layer-nodes';
 import {isStyleVisible} from './read-structure';
 import {EXTERNAL_REFERENCE_MESSAGE, getHref} from './svg-source';
 import {getViewBoxMatrix, resolveLength, resolveRect} from './values';

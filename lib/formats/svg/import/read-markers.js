@@ -11,7 +11,11 @@ import {
 } from '../../../geometry';
 import {getVectorSubpaths} from '../../../render';
 import {enterDefinition, findDefinition, transformScope} from './import-scope';
-import {clipNodeToRect, createGroupNode, transformNode} from './layer-nodes';
+import {
+  clipNodeToRect,
+  createGroupNode,
+  transformNode,
+} from '../../shared/layer-nodes';
 import {clipsOverflow} from './read-structure';
 import {
   getViewBoxMatrix,

@@ -2,7 +2,7 @@ import {createSolidPaint} from '../../../document';
 import {getDeterminant, getDistance, multiplyMatrices} from '../../../geometry';
 import {findChildren} from '../../shared/xml';
 import {findDefinition, resolveUnits} from './import-scope';
-import {getNodeBounds} from './layer-nodes';
+import {getNodeBounds} from '../../shared/layer-nodes';
 import {readPattern} from './read-pattern';
 import {
   getStyleColor,

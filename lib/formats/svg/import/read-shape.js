@@ -17,11 +17,11 @@ import {
   createGroupNode,
   createLayerNode,
   getNodeBounds,
-} from './layer-nodes';
+} from '../../shared/layer-nodes';
 import {parsePathData} from './path-data';
 import {readMarkers} from './read-markers';
 import {readPaint} from './read-paint';
-import {expandPattern} from './read-pattern';
+import {expandPattern} from '../../shared/layer-patterns';
 import {isStyleVisible} from './read-structure';
 import {
   parseNumberList,

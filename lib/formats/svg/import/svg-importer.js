@@ -17,7 +17,11 @@ import {findChild, getTextContent} from '../../shared/xml';
 import {BLEND_MODES_BY_CSS_NAME} from '../constants';
 import {ELEMENT_HANDLERS} from './element-handlers';
 import {applyFilters} from './filters/apply-filters';
-import {createGroupNode, getNodeBounds, transformNode} from './layer-nodes';
+import {
+  createGroupNode,
+  getNodeBounds,
+  transformNode,
+} from '../../shared/layer-nodes';
 import {applyClipPath, applyMask} from './read-masks';
 import {passesConditions} from './read-structure';
 import {SvgSource} from './svg-source';

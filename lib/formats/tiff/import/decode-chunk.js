@@ -1,6 +1,6 @@
 import {unzlibSync} from 'fflate';
-import UTIF from 'utif2';
 
+import {decodeCcitt} from '../../../codecs/ccitt';
 import {decodeHalfFloat} from '../../../codecs/half-float';
 import {decompressPackBits} from '../../../codecs/pack-bits';
 import {decodeJpegChunk} from '../../../codecs/raw/sensor-samples';
@@ -34,25 +34,9 @@ function createCompressionError(name) {
   );
 }
 
-/** utif2 decodes whole images, so each chunk is given to it as an image of its own. */
-function decompressWithUtif(
-  bytes,
-  {width, height, bitDepth, compression, faxOptions},
-) {
-  const image = {
-    t256: [width],
-    t257: [height],
-    t258: [bitDepth],
-    t259: [compression],
-    t262: [0],
-    t273: [2],
-    t279: [bytes.length],
-    t292: [faxOptions],
-  };
-  const file = new Uint8Array(2 + bytes.length);
-  file.set(bytes, 2);
-  UTIF.decodeImage(file.buffer, image);
-  return image.data;
+function getFaxCoding(compression, faxOptions) {
+  if (compression === 2) return {k: 0, isByteAligned: true};
+  return compression === 3 ? {k: faxOptions & 1, hasEndOfLine: true} : {k: -1};
 }
 
 function* decompressChunk(
@@ -68,12 +52,11 @@ function* decompressChunk(
   if (DEFLATE_COMPRESSIONS.includes(compression))
     return unzlibSync(bytes, {out: new Uint8Array(rowByteSize * height)});
   if (FAX_COMPRESSIONS.includes(compression)) {
-    return decompressWithUtif(bytes, {
+    return yield* decodeCcitt(bytes, {
       width,
       height,
-      bitDepth: 1,
-      compression,
-      faxOptions: directory.getNumber(TAGS.faxOptions) ?? 0,
+      isBlackOne: true,
+      ...getFaxCoding(compression, directory.getNumber(TAGS.faxOptions) ?? 0),
     });
   }
   if (compression === LZW_COMPRESSION)

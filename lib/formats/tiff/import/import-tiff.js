@@ -1,5 +1,3 @@
-import UTIF from 'utif2';
-
 import {readImageLayout} from '../../../codecs/tiff/chunks';
 import {TAGS, readTiffDirectories} from '../../../codecs/tiff/directory';
 import {
@@ -12,6 +10,7 @@ import {
 import {createScale, multiplyMatrices, orientImage} from '../../../geometry';
 import {decodeImagePixels} from '../../../render';
 import {runTask} from '../../../runtime';
+import {decodeStoredCmyk} from '../../shared/stored-cmyk';
 import {adoptPressProfile} from '../../shared/embedded-profile';
 import {storeSampledImage} from '../../shared/sampled-image';
 import {readTiffSamples} from './read-samples';
@@ -19,22 +18,6 @@ import {readTiffSamples} from './read-samples';
 const DEFAULT_DPI = 72;
 // The bits of the subfile type that mark a thumbnail and a mask.
 const AUXILIARY_IMAGE_FLAGS = 0b101;
-
-function decodeCmykJpeg(bytes) {
-  const decoder = new UTIF.JpegDecoder();
-  decoder.parse(bytes);
-  const {width, height} = decoder;
-  return {
-    width,
-    height,
-    pixels: decoder.getData({
-      width,
-      height,
-      forceRGB: false,
-      isSourcePDF: true,
-    }),
-  };
-}
 
 function readDpi(directory, tag) {
   const dpi = Math.round(directory.getDpi(tag));
@@ -87,7 +70,7 @@ export async function importDocument(request) {
       readTiffSamples(directory, layout, {
         decodeJpeg:
           layout.chunks[0].sampleCount === 4
-            ? decodeCmykJpeg
+            ? decodeStoredCmyk
             : (bytes) => decodeImagePixels(services.graphics, bytes),
         onProgress: (ratio) =>
           onProgress((index + 0.8 * ratio) / directories.length),

@@ -6,7 +6,7 @@ import {
   transformBounds,
 } from '../../../../geometry';
 import {BLEND_MODES_BY_CSS_NAME} from '../../constants';
-import {clipNodeToRect, createGroupNode} from '../layer-nodes';
+import {clipNodeToRect, createGroupNode} from '../../../shared/layer-nodes';
 import {matchEffects} from './match-effects';
 import {canRasterizeFilter, rasterizeFilter} from './rasterize-filter';
 import {readFilters} from './read-filters';

@@ -19,12 +19,12 @@ import {
   fillBounds,
 } from '../../../../render';
 import {resolveRegion} from '../import-scope';
-import {createGroupNode} from '../layer-nodes';
+import {createGroupNode} from '../../../shared/layer-nodes';
 import {
   createRasterFrame,
   renderNode,
   storeRasterNode,
-} from '../rasterize-node';
+} from '../../../shared/rasterize-node';
 import {readImage} from '../read-image';
 import {getHref} from '../svg-source';
 import {PRIMITIVE_PAINTERS} from './primitive-painters';

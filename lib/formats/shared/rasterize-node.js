@@ -1,4 +1,4 @@
-import {createDocument, createPixelLayer, getSpreads} from '../../../document';
+import {createDocument, createPixelLayer, getSpreads} from '../../document';
 import {
   createBounds,
   createScale,
@@ -7,13 +7,13 @@ import {
   invertMatrix,
   multiplyMatrices,
   toRect,
-} from '../../../geometry';
+} from '../../geometry';
 import {
   createRenderContext,
   getRasterSize,
   renderSpreadImage,
-} from '../../../render';
-import {waitForResult} from './import-scope';
+} from '../../render';
+import {waitForResult} from '../../runtime';
 import {appendNode, createGroupNode, createLayerNode} from './layer-nodes';
 
 const MIN_PIXELS_PER_UNIT = 2;

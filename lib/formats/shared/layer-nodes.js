@@ -1,4 +1,4 @@
-import {createColor} from '../../../color';
+import {createColor} from '../../color';
 import {
   appendLayer,
   createGroupLayer,
@@ -6,7 +6,7 @@ import {
   createShapeLayer,
   createSolidPaint,
   createStory,
-} from '../../../document';
+} from '../../document';
 import {
   createTranslation,
   getDeterminant,
@@ -16,8 +16,8 @@ import {
   multiplyMatrices,
   transformBounds,
   uniteBounds,
-} from '../../../geometry';
-import {getVectorSubpaths} from '../../../render';
+} from '../../geometry';
+import {getVectorSubpaths} from '../../render';
 
 /**
  * A layer that is not in the document yet. `bounds` is its bounding box in its own coordinates,
