@@ -43,6 +43,12 @@ describe('printable colors', () => {
     expect(findPrintableColor(parseColor(hex), colorTransforms)).toBeNull();
   });
 
+  it.each(['#ff0000', '#ff8000', '#0000ff', '#00ffff'])('flags %s', (hex) => {
+    expect(findPrintableColor(parseColor(hex), colorTransforms).cause).toBe(
+      'gamut',
+    );
+  });
+
   it('offers the inks that LittleCMS gives for a green that is out of gamut', () => {
     const {cause, color} = findPrintableColor(
       parseColor('#00ff00'),
@@ -99,6 +105,26 @@ describe('proof', () => {
     );
 
     expect(getMaxDifference(expectedColor, pixel)).toBeLessThan(5);
+  });
+
+  it.each([
+    [100, 0, 0, 0],
+    [0, 100, 0, 0],
+    [0, 0, 100, 0],
+    [0, 0, 0, 100],
+    [100, 0, 100, 0],
+    [100, 100, 0, 0],
+    [0, 100, 100, 0],
+  ])('does not mark the inks %d/%d/%d/%d', async (...inks) => {
+    const document = createTestDocument([
+      createRectangleLayer({fill: createSolidPaint(createInkColor(...inks))}),
+    ]);
+
+    const pixel = await renderCenterPixel(document, {
+      proof: {table, showsPrintColors: false, warningColor: GRAY},
+    });
+
+    expect(pixel).toEqual(await renderCenterPixel(document));
   });
 });
 

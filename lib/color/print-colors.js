@@ -4,8 +4,8 @@ import {invertCurve} from './icc/curves';
 import {LAB_PROFILE, SRGB_PROFILE} from './icc/profile';
 import {createColorTransform} from './icc/transform';
 
-/** A color is out of gamut if the nearest printable one is further away than this ΔE. */
-export const GAMUT_TOLERANCE = 5;
+/** A color is out of gamut if the nearest printable one is further away than this CIE94 difference. */
+export const GAMUT_TOLERANCE = 4;
 
 const DARK_LAB_COLORS = [0, 8].flatMap((lightness) =>
   [-8, 0, 8].flatMap((a) => [-8, 0, 8].map((b) => [lightness, a, b])),
@@ -15,6 +15,23 @@ const convertSrgbToLab = createColorTransform(SRGB_PROFILE, LAB_PROFILE);
 /** Returns the CIE76 difference of two Lab colors. */
 export function getDeltaE(first, second) {
   return Math.hypot(...first.map((value, index) => value - second[index]));
+}
+
+/** Returns the CIE94 difference, which allows for the eye's lower sensitivity among saturated colors. */
+function getVisibleDifference(reference, sample) {
+  const [chroma, sampleChroma] = [reference, sample].map(([, a, b]) =>
+    Math.hypot(a, b),
+  );
+  const deltaL = reference[0] - sample[0];
+  const deltaC = chroma - sampleChroma;
+  const deltaH = Math.sqrt(
+    Math.max(0, getDeltaE(reference, sample) ** 2 - deltaL ** 2 - deltaC ** 2),
+  );
+  return Math.hypot(
+    deltaL,
+    deltaC / (1 + 0.045 * chroma),
+    deltaH / (1 + 0.015 * chroma),
+  );
 }
 
 /** Returns the sum of CMYK components in percent. */
@@ -37,7 +54,10 @@ export function findNearestInks(rgb, colorTransforms) {
   const printedRgb = colorTransforms.cmyk.rgb(components);
   return {
     components,
-    deltaE: getDeltaE(convertSrgbToLab(rgb), convertSrgbToLab(printedRgb)),
+    deltaE: getVisibleDifference(
+      convertSrgbToLab(rgb),
+      convertSrgbToLab(printedRgb),
+    ),
   };
 }
 

@@ -13,6 +13,7 @@ export const CANVAS_COLORS = {
   cropMark: '#000000',
   cropShade: '#00000088',
   paper: '#ffffff',
+  transparencyGrid: '#dddddd',
 };
 
 /** The channels of a histogram or curve. */

@@ -41,7 +41,7 @@ export function updateSwatch(draft, {swatchId, ...fields}) {
 }
 
 /** Returns `value` with each reference to one of `swatches` replaced by its color. Unchanged parts are shared. */
-export function detachSwatches(value, swatches) {
+function detachSwatches(value, swatches) {
   if (!value || typeof value !== 'object' || ArrayBuffer.isView(value))
     return value;
   if (swatches.has(value.swatchId)) return resolveColor(value, swatches);
@@ -62,6 +62,15 @@ export function detachSwatches(value, swatches) {
     }
   });
   return result;
+}
+
+/** For a tool's state, which outlives a swatch that is deleted or whose creation is undone. */
+export function detachRemovedSwatches(value, previousDocument, {swatches}) {
+  if (swatches === previousDocument.swatches) return value;
+  return detachSwatches(
+    value,
+    new Map([...previousDocument.swatches].filter(([id]) => !swatches.has(id))),
+  );
 }
 
 /** Whatever used the swatch keeps its color. */

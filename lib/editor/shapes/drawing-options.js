@@ -4,7 +4,7 @@ import {createColor, parseColor} from '../../color';
 import {
   createSolidPaint,
   createStrokeStyle,
-  detachSwatches,
+  detachRemovedSwatches,
   getContainerMatrix,
 } from '../../document';
 import {SHAPES, invertMatrix} from '../../geometry';
@@ -46,15 +46,14 @@ export function createDrawingOptionsStore(editor) {
     usesAngleSteps: false,
     fillsPaths: false,
   }));
-  // The style outlives a swatch that is deleted, or whose creation is undone.
-  editor.store.subscribe(({document: {swatches}}, {document: previous}) => {
-    if (swatches === previous.swatches) return;
-    const removedSwatches = new Map(
-      [...previous.swatches].filter(([id]) => !swatches.has(id)),
+  editor.store.subscribe(({document}, previous) => {
+    const {style} = store.getState();
+    const detachedStyle = detachRemovedSwatches(
+      style,
+      previous.document,
+      document,
     );
-    store.setState(({style}) => ({
-      style: detachSwatches(style, removedSwatches),
-    }));
+    if (detachedStyle !== style) store.setState({style: detachedStyle});
   });
   return store;
 }

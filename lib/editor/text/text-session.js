@@ -2,6 +2,7 @@ import {createStore} from 'zustand';
 
 import {
   getParagraphIndex,
+  detachRemovedSwatches,
   getParagraphs,
   getStoryRange,
   isLayerLocked,
@@ -60,9 +61,17 @@ class TextSession {
     this.wasFitted = false;
     this.revealSignal = {aborted: false};
     this.revealPromise = null;
-    this.unsubscribe = editor.store.subscribe((state) =>
-      this.followEditor(state),
-    );
+    this.unsubscribe = editor.store.subscribe((state, previous) => {
+      const {pendingFormat} = this.store.getState();
+      const format = detachRemovedSwatches(
+        pendingFormat,
+        previous.document,
+        state.document,
+      );
+      if (format !== pendingFormat)
+        this.store.setState({pendingFormat: format});
+      this.followEditor(state);
+    });
   }
 
   /** Selects a TextRange. `frameId` is a frame of its story, preferably the one that shows it. */

@@ -180,10 +180,11 @@ export class LayerRasterizer {
 
   /** A layer that is made of pixels loses nothing, unless others are clipped to it. */
   reportRasterization(layer) {
-    if (
-      !['pixel', 'ai-result'].includes(layer.type) ||
-      this.getClippedLayers(layer).length > 0
-    ) {
+    const isPixels =
+      ['pixel', 'ai-result', 'image'].includes(layer.type) &&
+      !layer.params.stroke &&
+      layer.effects.length === 0;
+    if (!isPixels || this.getClippedLayers(layer).length > 0) {
       this.report.push({
         message:
           'This format cannot hold a layer as it is, so it was converted to pixels.',

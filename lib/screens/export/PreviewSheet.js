@@ -3,7 +3,7 @@ import {ActivityIndicator} from 'react-native-paper';
 import Svg, {Defs, Image, Path, Pattern, Rect} from 'react-native-svg';
 
 import {createColorTransforms} from '../../color';
-import {CANVAS_COLORS, Label, useColors} from '../../components';
+import {CANVAS_COLORS, Label} from '../../components';
 import {loadProofTable} from '../../editor';
 import {getExportedLayerIds, getPrinterMarks} from '../../formats';
 import {createBounds, expandBounds, toRect} from '../../geometry';
@@ -58,7 +58,6 @@ async function renderPreviewUri(
 
 /** Shows one ExportRegion as it will be exported, with its bleed and crop marks. */
 export default function PreviewSheet({editor, region, options}) {
-  const colors = useColors();
   const {width, height} = toRect(region.bounds);
   const {bleed, margin, lines} = getPrinterMarks(
     {width, height},
@@ -103,8 +102,8 @@ export default function PreviewSheet({editor, region, options}) {
           height={checkerSize}
           viewBox="0 0 2 2"
           patternUnits="userSpaceOnUse">
-          <Rect width={2} height={2} fill={colors.panel} />
-          <Path d="M0 0h1v2h1v-1h-2z" fill={colors.divider} />
+          <Rect width={2} height={2} fill={CANVAS_COLORS.paper} />
+          <Path d="M0 0h1v2h1v-1h-2z" fill={CANVAS_COLORS.transparencyGrid} />
         </Pattern>
       </Defs>
       <Rect

@@ -22,9 +22,16 @@ import {writeBackdrop, writeRasterizedItem} from './write-raster';
 
 const MIN_PRINT_PPI = 300;
 
-function supportsLayer(layer) {
+function supportsLayer(layer, {isPrint}) {
+  // A digital file is passed around, and whatever a mask hides of a photo could be extracted from it.
+  const hidesPixels =
+    !isPrint &&
+    layer.maskId &&
+    ['image', 'pixel', 'ai-result'].includes(layer.type);
   return (
-    Boolean(findLayerWriter(layer)) && listContentEffects(layer).length === 0
+    Boolean(findLayerWriter(layer)) &&
+    !hidesPixels &&
+    listContentEffects(layer).length === 0
   );
 }
 
@@ -38,7 +45,7 @@ export class PdfExporter {
     this.rasterizer = new LayerRasterizer({
       context,
       signal,
-      supportsLayer,
+      supportsLayer: (layer) => supportsLayer(layer, options),
       supportsBlendMode: (blendMode) => blendMode in this.blendModeNames,
       scale:
         (options.isPrint ? Math.max(MIN_PRINT_PPI, dpi) : options.imagePpi) /
