@@ -42,6 +42,7 @@ export const MESSAGES = {
     'A linked image is missing, so its low-resolution preview is shown. Select it and choose the file in Properties.',
   unreadableGraphic: (fileName, cause) =>
     `“${fileName}” could not be placed: ${cause}`,
+  placedFileChange: (fileName, message) => `In “${fileName}”: ${message}`,
   flattenedGraphic: 'A placed file was converted to a single image.',
   vectorGraphic: 'A placed drawing became a group of editable shapes.',
 

@@ -12,6 +12,7 @@ import {
 } from '../../../geometry';
 import {createRenderContext} from '../../../render';
 import {storePageImage} from '../../shared/page-image';
+import {MESSAGES} from '../messages';
 
 /**
  * A placed file as the document holds it: an image `asset`, or the `fragment` of a drawing.
@@ -105,6 +106,11 @@ export async function importPlacedFile(conversion, fileAsset, graphic) {
       graphic,
     );
     assets.forEach((asset) => document.assets.set(asset.id, asset));
+    imported.report.forEach(({message}) =>
+      conversion.addReportEntry(
+        MESSAGES.placedFileChange(fileAsset.originalFilename, message),
+      ),
+    );
     return placedFile;
   } finally {
     for (const asset of storedAssets) {

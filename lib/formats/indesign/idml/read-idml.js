@@ -15,6 +15,7 @@ import {
 } from './read-resources';
 import {readSpread} from './read-spread';
 import {readStory} from './read-story';
+import {reduceMarkup} from './reduce-markup';
 
 const RESOURCE_PART_NAMES = ['Graphic', 'Fonts', 'Styles', 'Preferences'];
 const CONTENT_PART_NAMES = ['MasterSpread', 'Spread', 'Story'];
@@ -61,7 +62,7 @@ export async function readIdml(reader, {signal, onProgress}) {
     assertValid(!readPaths.has(path), `part ${path} is listed twice`);
     readPaths.add(path);
     const bytes = await archive.readEntry(path);
-    const root = await parseXml(decodeXml(bytes), {
+    const root = await parseXml(reduceMarkup(decodeXml(bytes)), {
       signal,
       keepsInstructions: true,
     });

@@ -52,10 +52,9 @@ const PREFERENCE_NAMES = [
   'AnchoredObjectSetting',
 ];
 const TRANSPARENCY_PATTERN = /^(|Fill|Stroke|Content)TransparencySetting$/;
-const XMP_THUMBNAIL_PATTERN = /GImg:image(?:>|=")([^<"]+)/;
 
 function decodeBase64(text) {
-  return fromBase64(text.replace(/&#xA;|\s/g, ''));
+  return fromBase64(text.replace(/\s/g, ''));
 }
 
 /** `target` is the part of the item that the effect applies to, and is empty for all of it. */
@@ -102,13 +101,13 @@ function readSubpaths(geometry) {
   }));
 }
 
-/** The only preview in IDML is the thumbnail that some linked files have in their XMP metadata. */
-function findThumbnailText(element) {
-  const packet = findProperty(
-    findChild(element, 'MetadataPacketPreference'),
-    'Contents',
-  );
-  return packet && getTextContent(packet).match(XMP_THUMBNAIL_PATTERN)?.[1];
+/** A damaged thumbnail is no reason to refuse the document, so it gives no bytes. */
+async function decodeThumbnail(text) {
+  try {
+    return decodeBase64(text);
+  } catch {
+    return new Uint8Array(0);
+  }
 }
 
 function readGraphic(source, frame) {
@@ -124,7 +123,7 @@ function readGraphic(source, frame) {
   const uri = findChild(element, 'Link')?.attributes.LinkResourceURI;
   const contents = findProperty(element, 'Contents');
   const contentsText = contents && getTextContent(contents);
-  const thumbnailText = findThumbnailText(element);
+  const thumbnailText = findChild(element, 'Thumbnail')?.content.join('');
   const {PageNumber} = (findChild(element, 'PDFAttribute') ?? element)
     .attributes;
   return {
@@ -135,7 +134,7 @@ function readGraphic(source, frame) {
     pageIndex: parseNumber(PageNumber, 1) - 1,
     clipSubpaths: readSubpaths(findProperty(element, 'ClippingPathGeometry')),
     readContents: contentsText ? async () => decodeBase64(contentsText) : null,
-    readPreview: thumbnailText ? async () => decodeBase64(thumbnailText) : null,
+    readPreview: thumbnailText ? () => decodeThumbnail(thumbnailText) : null,
   };
 }
 
