@@ -16,6 +16,8 @@ const CLASSES = {
   shape: 0x6201,
   itemDefaults: 0x6e02,
   image: 0x1702,
+  // It carries the XML tag of an empty frame.
+  emptyContent: 0x2c65,
 };
 // Buttons, check boxes, radio buttons, text, list and combo boxes, signatures and multi-state objects.
 const FORM_FIELD_CLASSES = [
@@ -171,6 +173,7 @@ function readActiveStateIds(store, id) {
 function readContentIds(store, id) {
   return (readActiveStateIds(store, id) ?? readChildIds(store, id)).flatMap(
     (childId) => {
+      if (store.getClass(childId) === CLASSES.emptyContent) return [];
       if (!MEDIA_CLASSES.includes(store.getClass(childId))) return [childId];
       store.messages.add(MESSAGES.interactive);
       return readChildIds(store, childId);

@@ -2,8 +2,8 @@ import {IDENTITY_MATRIX} from '../../../geometry';
 import {readChildIds} from './read-frames';
 import {readItems} from './read-items';
 
-// The children of a spread that are not page items. An XML marker has no appearance.
-const CLASSES = {page: 0x50f, guide: 0x3301, xmlMarker: 0x2c65};
+// The children of a spread that are not page items.
+const CLASSES = {page: 0x50f, guide: 0x3301};
 const CHUNKS = {
   spreadLayers: 0x503,
   masterName: 0x1402,
