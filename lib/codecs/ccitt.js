@@ -32,7 +32,6 @@ export function* decodeCcitt(
     Columns: width,
     Rows: height,
     EndOfLine: hasEndOfLine && startsWithEndOfLine(bytes),
-    EndOfBlock: false,
     EncodedByteAlign: isByteAligned,
     BlackIs1: isBlackOne,
   });

@@ -42,3 +42,4 @@ export * from './use-cancellable-task';
 export * from './use-drag';
 export * from './use-number-input';
 export * from './use-popup-menu';
+export * from './import-questions';

@@ -1,6 +1,6 @@
 import {deckleFormat} from './deckle';
 import {idmlFormat, inDesignPackageFormat, inddFormat} from './indesign';
-import {pdfFormat} from './pdf';
+import {illustratorFormat, pdfFormat} from './pdf';
 import {jpegFormat, pngFormat} from './raster';
 import {rawFormat} from './raw';
 import {svgFormat} from './svg';
@@ -31,6 +31,7 @@ import {tiffFormat} from './tiff';
 
 /** The first importer that matches a file reads it. */
 export const FORMATS = [
+  illustratorFormat,
   pdfFormat,
   pngFormat,
   jpegFormat,

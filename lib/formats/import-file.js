@@ -67,7 +67,8 @@ async function convertAsset(asset, request, depth = 0) {
 
 /**
  * Copies a picked file into `assetStore` and converts it. Resolves to the document, which is not
- * stored yet. `options` goes to the importer, which can pass `{jpegBytes, orientation}` to `onPreview`.
+ * stored yet. `options` goes to the importer, which can pass `{jpegBytes, orientation}` to `onPreview`,
+ * and await `askQuestion(question)` for a password or a page range.
  */
 export async function readDocument({
   services,
@@ -77,6 +78,7 @@ export async function readDocument({
   signal,
   onProgress = () => {},
   onPreview,
+  askQuestion,
 }) {
   const {fileSystem} = services;
   const assertImportSpace = () =>
@@ -92,7 +94,15 @@ export async function readDocument({
     assertFileSize(copiedAsset.byteSize);
     const {document, report, format, sourceAsset} = await convertAsset(
       copiedAsset,
-      {assetStore, services, options, signal, onProgress, onPreview},
+      {
+        assetStore,
+        services,
+        options,
+        signal,
+        onProgress,
+        onPreview,
+        askQuestion,
+      },
     );
     throwIfCancelled(signal);
     if (format.isNative) {

@@ -36,6 +36,7 @@ async function extractFromFile(editor, file, request, extractContent) {
       services,
       file,
       assetStore,
+      options: {maxPageCount: 1},
     });
     const content = await extractContent(document, assetStore);
     for (const asset of content.assets) {
@@ -75,7 +76,7 @@ function wrapInGroup(fragment, name) {
   };
 }
 
-/** Adds the first page of any importable file to the center of the active page, scaled down to fit. */
+/** Adds the first page of any importable file, or the chosen page of a PDF, to the center of the active page, scaled down to fit. */
 export async function placeFile(editor, file, request) {
   const {document: source, fragment} = await readFirstPage(
     editor,

@@ -3,7 +3,6 @@ import {
   createScale,
   createTranslation,
   expandBounds,
-  getDeterminant,
   invertMatrix,
   multiplyMatrices,
   roundBoundsOut,

@@ -9,6 +9,7 @@ import {
   ReportList,
   Screen,
   useCancellableTask,
+  useImportQuestions,
 } from '../../components';
 import {IMPORT_FORMATS, importFile} from '../../formats';
 import {useApp, useRouter} from '../../stores';
@@ -24,6 +25,7 @@ export default function ImportScreen({file: incomingFile}) {
     useCancellableTask(
       'The file could not be imported. Check your free storage and try again.',
     );
+  const {askQuestion, questionDialog} = useImportQuestions();
   const [fileName, setFileName] = useState(null);
   const [preview, setPreview] = useState(null);
   const [importedDocument, setImportedDocument] = useState(null);
@@ -44,6 +46,7 @@ export default function ImportScreen({file: incomingFile}) {
           repository,
           file,
           onPreview: setPreview,
+          askQuestion,
         })
       );
     });
@@ -83,6 +86,7 @@ export default function ImportScreen({file: incomingFile}) {
   }
   return (
     <Screen title="Import">
+      {questionDialog}
       {errorMessage && <ErrorNotice message={errorMessage} />}
       {isRunning && preview && <ImportPreview preview={preview} />}
       {isRunning && fileName ? (

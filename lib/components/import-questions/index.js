@@ -1,0 +1,1 @@
+export {useImportQuestions} from './use-import-questions';
