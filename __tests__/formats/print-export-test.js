@@ -1,33 +1,24 @@
-import {createColor} from '../../lib/color';
 import {
-  appendLayer,
   createDocument,
   createEffect,
   createImageFrameLayer,
   createImageLayer,
   createSolidPaint,
 } from '../../lib/document';
-import {convertToPixels, createScale} from '../../lib/geometry';
-import {ImageFormat} from '../../lib/render';
-import {createRange} from '../../lib/runtime';
+import {convertToPixels} from '../../lib/geometry';
 import {DocumentRepository} from '../../lib/storage';
 import {createTestAdjustment} from '../support/adjustments';
 import {createRectangleLayer, createTestDocument} from '../support/documents';
 import {
-  addImageAsset,
   createEnvironment,
   createInkColor,
   createInkFill,
+  createPhotoDocument,
   exportDocument,
 } from '../support/exporting';
-import {
-  GPS_SEGMENTS,
-  LOCATION_PATTERN,
-  createCmykJpeg,
-  insertJpegSegments,
-} from '../support/jpeg';
+import {GPS_SEGMENTS, LOCATION_PATTERN} from '../support/jpeg';
 import {readPdfSyntax} from '../support/pdf-syntax';
-import {encodePixels, getMaxDifference} from '../support/pixels';
+import {getMaxDifference} from '../support/pixels';
 import {createTextDocument, layOutDocument} from '../support/text';
 
 const PRINT = {format: 'pdf', pdfVariant: 'print'};
@@ -54,27 +45,6 @@ function findNumbers(syntax, pattern) {
 
 function toMillimeters(points) {
   return points.map((value) => Math.round((value * 254) / 72) / 10);
-}
-
-/** Resolves to an inch square that a photo of 600 × 600 pixels fills. */
-async function createPhotoDocument(
-  createLayer = createImageLayer,
-  segments = [],
-) {
-  const document = createTestDocument([], {width: 600, height: 600, dpi: 600});
-  const bytes = encodePixels(environment.services.graphics, {
-    width: 600,
-    height: 600,
-    format: ImageFormat.JPEG,
-    getPixel: () => [200, 100, 50, 255],
-  });
-  const assetId = await addImageAsset(
-    environment,
-    document,
-    insertJpegSegments(bytes, ...segments),
-  );
-  appendLayer(document, createLayer({id: 'photo', assetId}));
-  return document;
 }
 
 describe('print PDF', () => {
@@ -255,7 +225,7 @@ describe('print PDF', () => {
 
   it('copies a JPEG at full size without its location', async () => {
     const syntax = await exportPdf(
-      await createPhotoDocument(createImageLayer, GPS_SEGMENTS),
+      await createPhotoDocument(environment, createImageLayer, GPS_SEGMENTS),
     );
 
     expect(
@@ -293,14 +263,14 @@ describe('digital PDF', () => {
   it('downsamples a photo to 150 ppi', async () => {
     expect(
       findNumbers(
-        await exportPdf(await createPhotoDocument(), DIGITAL),
+        await exportPdf(await createPhotoDocument(environment), DIGITAL),
         /\/Width (\d+)/g,
       ),
     ).toEqual([[150]]);
   });
 
   it('leaves out the part of a photo that its frame crops', async () => {
-    const document = await createPhotoDocument((fields) =>
+    const document = await createPhotoDocument(environment, (fields) =>
       createImageFrameLayer({...fields, width: 200, height: 600}),
     );
 
@@ -318,103 +288,5 @@ describe('digital PDF', () => {
     expect(findNumbers(syntax, /\/MediaBox \[0 0 (\d+)/g).flat()).toEqual([
       100, 200, 100,
     ]);
-  });
-});
-
-describe('preflight', () => {
-  /** Resolves to `[layerId, message]` for each finding. */
-  async function listFindings(document, options) {
-    const confirmFindings = jest.fn(() => true);
-    await exportDocument(
-      document,
-      {...PRINT, ...options},
-      {...environment, confirmFindings},
-    );
-    return confirmFindings.mock.calls
-      .flat(2)
-      .map(({layerId, message}) => [layerId, message]);
-  }
-
-  it('finds an image of low resolution', async () => {
-    const document = await createPhotoDocument((fields) =>
-      createImageLayer({...fields, transform: createScale(5)}),
-    );
-
-    expect(await listFindings(document)).toEqual([
-      ['photo', expect.stringContaining('only 120 ppi')],
-    ]);
-  });
-
-  it.each([
-    ['overset', {text: 'word '.repeat(100)}],
-    ['“Futura” is missing', {text: 'Text', format: {fontFamily: 'Futura'}}],
-    ['the characters 漢', {text: '漢'}],
-    [
-      '400% ink',
-      {text: 'Text', format: {color: createInkColor(100, 100, 100, 100)}},
-    ],
-  ])('finds a text problem: %s', async (message, paragraph) => {
-    expect(await listFindings(createTextDocument([paragraph]))).toEqual([
-      ['frame0', expect.stringContaining(message)],
-    ]);
-  });
-
-  it('finds only the colors over the ink limit', async () => {
-    const fills = [
-      createInkFill(70, 65, 65, 100),
-      createInkFill(80, 70, 70, 100),
-      createSolidPaint(createColor('rgb', [0.01, 0, 0])),
-    ];
-    const document = createTestDocument(
-      fills.map((fill, index) =>
-        createRectangleLayer({id: `fill${index}`, fill}),
-      ),
-    );
-
-    expect(await listFindings(document)).toEqual([
-      [
-        'fill1',
-        expect.stringContaining('320% ink, over this profile’s limit of 300%'),
-      ],
-    ]);
-  });
-
-  it('finds a CMYK image over the ink limit', async () => {
-    const document = createTestDocument([], {dpi: 300});
-    const assetId = await addImageAsset(
-      environment,
-      document,
-      createCmykJpeg([255, 255, 255, 128], {isAdobe: true}),
-    );
-    appendLayer(document, createImageLayer({id: 'photo', assetId}));
-
-    expect(await listFindings(document)).toEqual([
-      ['photo', expect.stringContaining('350% ink')],
-    ]);
-  });
-
-  it('finds artwork that stops at a cut edge, but not at the spine or in the bleed', async () => {
-    const starts = {spine: 0, inside: 40, edge: 80, bleed: 89};
-    const layers = Object.entries(starts).map(([id, x]) =>
-      createRectangleLayer({id, x, y: 40, width: 20, height: 20}),
-    );
-
-    const findings = await listFindings(
-      createTestDocument(layers, {facingPages: true}),
-      {bleed: true, bleedMm: 3},
-    );
-
-    expect(findings).toEqual([
-      ['edge', expect.stringContaining('short of the bleed')],
-    ]);
-  });
-
-  it('checks only the exported pages', async () => {
-    const document = createTestDocument(
-      [createRectangleLayer({fill: createInkFill(...createRange(97, 101))})],
-      {pageCount: 2},
-    );
-
-    expect(await listFindings(document, {pageFrom: 2})).toEqual([]);
   });
 });

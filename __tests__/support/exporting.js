@@ -1,10 +1,17 @@
 import {createNodeServices} from '../../dev/stand-ins/node-services';
 import {createColor} from '../../lib/color';
-import {createSolidPaint} from '../../lib/document';
+import {
+  appendLayer,
+  createImageLayer,
+  createSolidPaint,
+} from '../../lib/document';
 import {exportFile, importFile} from '../../lib/formats';
 import {prepareRasterAsset} from '../../lib/formats/raster/raster-asset';
+import {ImageFormat} from '../../lib/render';
 import {AssetStore, DocumentRepository} from '../../lib/storage';
-import {createPickedFile} from './documents';
+import {createPickedFile, createTestDocument} from './documents';
+import {insertJpegSegments} from './jpeg';
+import {encodePixels} from './pixels';
 
 export async function createEnvironment() {
   const services = await createNodeServices();
@@ -60,4 +67,26 @@ export async function importBytes(bytes, name = 'File') {
   });
   const {document, assetStore} = await repository.openDocument(id);
   return {document, services, assetStore};
+}
+
+/** Resolves to an inch square that a photo of 600 × 600 pixels fills. */
+export async function createPhotoDocument(
+  environment,
+  createLayer = createImageLayer,
+  segments = [],
+) {
+  const document = createTestDocument([], {width: 600, height: 600, dpi: 600});
+  const bytes = encodePixels(environment.services.graphics, {
+    width: 600,
+    height: 600,
+    format: ImageFormat.JPEG,
+    getPixel: () => [200, 100, 50, 255],
+  });
+  const assetId = await addImageAsset(
+    environment,
+    document,
+    insertJpegSegments(bytes, ...segments),
+  );
+  appendLayer(document, createLayer({id: 'photo', assetId}));
+  return document;
 }

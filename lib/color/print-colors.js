@@ -5,7 +5,7 @@ import {LAB_PROFILE, SRGB_PROFILE} from './icc/profile';
 import {createColorTransform} from './icc/transform';
 
 /** A color is out of gamut if the nearest printable one is further away than this CIE94 difference. */
-export const GAMUT_TOLERANCE = 4;
+export const GAMUT_TOLERANCE = 3;
 
 const DARK_LAB_COLORS = [0, 8].flatMap((lightness) =>
   [-8, 0, 8].flatMap((a) => [-8, 0, 8].map((b) => [lightness, a, b])),
