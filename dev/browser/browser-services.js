@@ -3,6 +3,7 @@ import {createFakeBilling} from '../stand-ins/billing';
 import {createFakeServer} from '../stand-ins/fake-server';
 import {incomingFiles} from '../stand-ins/incoming-files';
 import {createKeyValueStore} from '../stand-ins/key-value-store';
+import {createMemory} from '../stand-ins/memory';
 import {createNetwork} from '../stand-ins/network';
 import BrowserPointerInputView from './BrowserPointerInputView';
 import {createBrowserFileSystem} from './browser-file-system';
@@ -58,6 +59,7 @@ export async function createBrowserServices() {
     fileSharing: createBrowserFileSharing(fileSystem),
     clipboard: navigator.clipboard,
     network,
+    memory: createMemory(),
     apiClient: createBrowserApiClient(query, {fileSystem, graphics}),
     billing: createFakeBilling({
       keyValueStore: createKeyValueStore({

@@ -8,6 +8,7 @@ import {createMemoryClipboard} from './clipboard';
 import {createMemoryFileSystem} from './file-system';
 import {incomingFiles} from './incoming-files';
 import {createKeyValueStore} from './key-value-store';
+import {createMemory} from './memory';
 import {createNetwork} from './network';
 import {createNodeGraphics} from './node-graphics';
 
@@ -36,6 +37,7 @@ export async function createNodeServices() {
     clipboard: createMemoryClipboard(),
     incomingFiles,
     network: createNetwork(),
+    memory: createMemory(),
     loadBundledAsset,
   };
 }

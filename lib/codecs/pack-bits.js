@@ -24,3 +24,19 @@ export function decompressPackBits(bytes, output) {
   }
   return output;
 }
+
+/** Returns the number of bytes that a PackBits stream decompresses to. A last header without data is padding. */
+export function measurePackBits(bytes) {
+  let length = 0;
+  for (let offset = 0; offset < bytes.length - 1; offset += 1) {
+    const header = bytes[offset];
+    if (header < 128) {
+      length += header + 1;
+      offset += header + 1;
+    } else if (header > 128) {
+      length += 257 - header;
+      offset += 1;
+    }
+  }
+  return length;
+}

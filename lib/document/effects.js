@@ -14,6 +14,7 @@ const EFFECT_DEFAULTS = {
     offsetY: 4,
     blur: 4,
     spread: 0,
+    showsThroughLayer: false,
   },
   innerShadow: {
     color: BLACK,
@@ -23,11 +24,18 @@ const EFFECT_DEFAULTS = {
     blur: 3,
     spread: 0,
   },
-  outerGlow: {color: createColor('rgb', [1, 0.85, 0.3]), blur: 6, spread: 2},
+  // `intensity` multiplies the blurred alpha.
+  outerGlow: {
+    color: createColor('rgb', [1, 0.85, 0.3]),
+    blur: 6,
+    spread: 2,
+    intensity: 1,
+  },
   // `position` is 'outside', 'center' or 'inside'.
   outline: {color: BLACK, width: 3, position: 'outside'},
   colorOverlay: {color: createColor('rgb', [0.14, 0.48, 0.63])},
-  // `shape` is 'linear' or 'radial'. The angle is clockwise from the x axis.
+  // `shape` is 'linear' or 'radial'. The angle is clockwise from the x axis. `centerOffset` is in
+  // widths and heights of the layer.
   gradientOverlay: {
     stops: [
       {offset: 0, color: WHITE},
@@ -36,6 +44,7 @@ const EFFECT_DEFAULTS = {
     shape: 'linear',
     angleDeg: 90,
     scale: 1,
+    centerOffset: {x: 0, y: 0},
   },
   blur: {sigmaX: 4, sigmaY: 4},
 };

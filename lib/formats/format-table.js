@@ -1,6 +1,7 @@
 import {deckleFormat} from './deckle';
 import {idmlFormat, inDesignPackageFormat, inddFormat} from './indesign';
 import {illustratorFormat, pdfFormat} from './pdf';
+import {psdFormat} from './psd';
 import {jpegFormat, pngFormat} from './raster';
 import {rawFormat} from './raw';
 import {svgFormat} from './svg';
@@ -37,6 +38,7 @@ export const FORMATS = [
   jpegFormat,
   rawFormat,
   tiffFormat,
+  psdFormat,
   svgFormat,
   deckleFormat,
   inddFormat,

@@ -9,6 +9,7 @@ import {fileTransfer} from './file-transfer';
 import {graphics} from './graphics';
 import {incomingFiles} from './incoming-files';
 import {createKeyValueStore, createSecureStore} from './key-value-stores';
+import {memory} from './memory';
 import {network} from './network';
 import {filePicker, photoPicker} from './pickers';
 
@@ -24,6 +25,7 @@ export function createPhoneServices({apiUrl}) {
     fileSharing,
     clipboard,
     network,
+    memory,
     billing,
     apiClient: createApiClient({baseUrl: apiUrl, fileTransfer}),
     loadBundledAsset,

@@ -35,7 +35,22 @@ const SHADOW_SLIDERS = [
 export const EFFECT_CONTROLS = {
   dropShadow: {label: 'Drop shadow', sliders: SHADOW_SLIDERS},
   innerShadow: {label: 'Inner shadow', sliders: SHADOW_SLIDERS},
-  outerGlow: {label: 'Outer glow', sliders: [OPACITY, BLUR, SPREAD]},
+  outerGlow: {
+    label: 'Outer glow',
+    sliders: [
+      OPACITY,
+      BLUR,
+      SPREAD,
+      {
+        key: 'intensity',
+        label: 'Intensity',
+        min: 100,
+        max: 400,
+        unit: '%',
+        factor: 100,
+      },
+    ],
+  },
   outline: {
     label: 'Outline',
     choice: {

@@ -15,7 +15,7 @@ import {CorruptFileError, createRange, runTask} from '../../runtime';
 import {isSrgbEquivalent, readEmbeddedProfile} from './embedded-profile';
 import {forEachPixelRange} from './pixel-ranges';
 
-const COLOR_CHANNEL_COUNTS = {gray: 1, rgb: 3, lab: 3, cmyk: 4};
+export const COLOR_CHANNEL_COUNTS = {gray: 1, rgb: 3, lab: 3, cmyk: 4};
 const INK_PROBE_COUNT = 4999;
 
 function getChannelCount({space, hasAlpha}) {
@@ -139,13 +139,13 @@ function writePixels({services, assetStore}, {width, height}, pixels, fields) {
  * @param {Asset} [image.inkAsset] A stored CMYK JPEG that already holds the ink values.
  */
 export async function storeSampledImage(environment, image) {
-  const {services, assetStore, signal} = environment;
+  const {services, assetStore, signal, defersPyramid} = environment;
   let asset = await writePixels(
     environment,
     image,
     await convertSampledImage(environment, image),
   );
-  if (needsStoredPyramid(asset))
+  if (!defersPyramid && needsStoredPyramid(asset))
     await prepareImageAsset({...services, assetStore}, asset, {signal});
   if (image.space !== 'cmyk') return {asset, assets: [asset]};
 

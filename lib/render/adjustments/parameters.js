@@ -16,6 +16,12 @@ export const CHANNEL_GROUPS = {
   green: 'Green',
   blue: 'Blue',
 };
+export const INK_LABELS = {
+  cyan: 'Cyan',
+  magenta: 'Magenta',
+  yellow: 'Yellow',
+  black: 'Black',
+};
 export const COLOR_RANGES = {
   reds: 'Reds',
   yellows: 'Yellows',

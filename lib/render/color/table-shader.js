@@ -6,11 +6,18 @@ import {
   runInScope,
 } from '../skia';
 
-/** Returns a shader of a BakedTable, for the child `table` of getTableSource. The caller owns it. */
-export function createTableShader(Skia, {width, height, halves}) {
+/** Returns the image of a BakedTable. The caller owns it. */
+export function createBakedTableImage(Skia, {width, height, halves}) {
   return runInScope((scope) => {
     const data = scope.add(createSkiaData(Skia, new Uint8Array(halves.buffer)));
-    const image = createHalfFloatImage(Skia, data, {width, height});
+    return createHalfFloatImage(Skia, data, {width, height});
+  });
+}
+
+/** Returns a shader of a BakedTable, for the child `table` of getTableSource. The caller owns it. */
+export function createTableShader(Skia, table) {
+  return runInScope((scope) => {
+    const image = createBakedTableImage(Skia, table);
     return createImageShader(Skia, scope.add(image), {matrix: IDENTITY_MATRIX});
   });
 }

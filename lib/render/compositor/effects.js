@@ -54,10 +54,16 @@ function blendDrawing(pass, target, options, draw) {
   });
 }
 
-function* drawOutsideEffects(target, effects, source, {opacity, isKnockedOut}) {
+function* drawOutsideEffects(
+  target,
+  effects,
+  source,
+  {opacity, isTranslucent},
+) {
   const {pass, content, bounds} = source;
   const {Skia} = pass.context;
   for (const effect of selectEffects(effects, 'drawOutside')) {
+    const isKnockedOut = isTranslucent && !effect.showsThroughLayer;
     yield* blendDrawing(
       pass,
       target,
@@ -140,9 +146,12 @@ export function* drawWithEffects(
     const source = {pass, content, bounds, matrix, getFrame};
 
     // As in Photoshop, an effect behind a translucent layer does not show through it.
-    const isKnockedOut =
+    const isTranslucent =
       opacity * layer.fillOpacity < 1 || blendMode !== 'normal';
-    yield* drawOutsideEffects(target, effects, source, {opacity, isKnockedOut});
+    yield* drawOutsideEffects(target, effects, source, {
+      opacity,
+      isTranslucent,
+    });
     // An exporter sets this override to draw the layer itself by other means.
     if (layer.showsOnlyOutsideEffects) return;
     yield* blendOnto(pass, target, {bounds, blendMode, opacity}, (canvas) =>

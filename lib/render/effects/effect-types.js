@@ -4,6 +4,7 @@ import {
   toRadians,
   toRect,
   transformPoint,
+  translatePoint,
 } from '../../geometry';
 import {fillBounds, runInScope} from '../skia';
 import {getPaintOptions} from '../vector/paints';
@@ -14,7 +15,7 @@ const OUTSIDE_RATIOS = {outside: 1, center: 0.5, inside: 0};
 function createShadowDrawer(isInverted) {
   return (
     canvas,
-    {color, offsetX = 0, offsetY = 0, blur, spread},
+    {color, offsetX = 0, offsetY = 0, blur, spread, intensity},
     {pass, content, bounds, matrix},
   ) => {
     const scale = getMatrixScale(matrix);
@@ -28,6 +29,7 @@ function createShadowDrawer(isInverted) {
       color,
       offset,
       sigma: blur * scale,
+      intensity,
       growth: (isInverted ? -spread : spread) * scale,
       isInverted,
     });
@@ -56,9 +58,15 @@ function createOutlineDrawer(isInverted) {
 }
 
 /** Returns a gradient Paint across `frame`, in the same coordinates. */
-export function getOverlayGradient({stops, shape, angleDeg, scale}, frame) {
-  const center = getBoundsCenter(frame);
+export function getOverlayGradient(
+  {stops, shape, angleDeg, scale, centerOffset = {x: 0, y: 0}},
+  frame,
+) {
   const {width, height} = toRect(frame);
+  const center = translatePoint(getBoundsCenter(frame), {
+    x: centerOffset.x * width,
+    y: centerOffset.y * height,
+  });
   const cosine = Math.cos(toRadians(angleDeg));
   const sine = Math.sin(toRadians(angleDeg));
   const radius =

@@ -53,6 +53,15 @@ function drawGrownAlpha(pass, canvas, {content, bounds, distance}) {
   }
 }
 
+/** Returns `imageFilter` with the alpha of its result multiplied by `gain`. */
+function multiplyAlpha(Skia, scope, imageFilter, gain) {
+  if (gain === 1) return imageFilter;
+  const colorFilter = scope.add(
+    Skia.ColorFilter.MakeMatrix([...new Array(18).fill(0), gain, 0]),
+  );
+  return scope.add(Skia.ImageFilter.MakeColorFilter(colorFilter, imageFilter));
+}
+
 /**
  * Draws the shape of the picture `content` in one color, after growing, moving and blurring it by
  * distances in device pixels. `isInverted` colors everything outside that shape instead.
@@ -67,6 +76,7 @@ export function drawSilhouette(
     growth = 0,
     offset = {x: 0, y: 0},
     sigma = 0,
+    intensity = 1,
     isInverted = false,
   },
 ) {
@@ -86,7 +96,10 @@ export function drawSilhouette(
     );
     const saveCount = beginLayer(Skia, canvas, bounds, {
       imageFilter: scope.add(
-        Skia.ImageFilter.MakeColorFilter(colorFilter, blurFilter),
+        Skia.ImageFilter.MakeColorFilter(
+          colorFilter,
+          multiplyAlpha(Skia, scope, blurFilter, intensity),
+        ),
       ),
     });
     canvas.translate(offset.x, offset.y);

@@ -12,7 +12,10 @@ import {
   transformBounds,
 } from '../../geometry';
 import {ADJUSTMENTS, FILTERS} from '../adjustments';
-import {TABLE_SOURCE, createTableShader} from '../adjustments/tone-table';
+import {
+  createTableShader,
+  getAdjustmentTableSource,
+} from '../adjustments/tone-table';
 import {getBlendSource} from '../blend-modes';
 import {renderNeighbors} from '../filters/neighbors';
 import {BLUR_EXTENT} from '../skia';
@@ -31,7 +34,7 @@ ${filter.source}`;
 
 function getColorAdjustmentSource(adjustment) {
   return `
-${adjustment.createTable ? TABLE_SOURCE : ''}
+${adjustment.createTable ? getAdjustmentTableSource(adjustment) : ''}
 ${adjustment.source}
 float4 filterPixel(float3 color, float alpha, float2 position) { return float4(adjustColor(color), 1) * alpha; }`;
 }

@@ -1,0 +1,54 @@
+import {createPathLayer} from '../../../document';
+import {clampNumber} from '../../../geometry';
+import {
+  CLIP_PAINT,
+  attachMask,
+  createLayerNode,
+} from '../../shared/layer-nodes';
+import {readOutline} from './paths';
+import {findMaskImage, findPixelMask} from './planar-images';
+import {storePixelNode} from './store-image';
+
+const MAX_FEATHER = 1000;
+
+function addMask(
+  node,
+  maskNode,
+  {name, isDisabled, density = 1, feather = 0, mode, ...settings},
+) {
+  attachMask(node, maskNode, mode);
+  Object.assign(maskNode.layer, {name, visible: !isDisabled, opacity: density});
+  Object.assign(maskNode.layer.maskSettings, settings, {
+    feather: clampNumber(feather, 0, MAX_FEATHER),
+  });
+}
+
+export function attachVectorMask(conversion, {vectorMask, mask}, node) {
+  const layer = createPathLayer({
+    ...readOutline(conversion, vectorMask),
+    fill: CLIP_PAINT,
+  });
+  addMask(node, createLayerNode(layer), {
+    name: 'Vector mask',
+    mode: 'alpha',
+    isDisabled: vectorMask.disable,
+    isInverted: vectorMask.invert,
+    density: mask?.vectorMaskDensity,
+    feather: mask?.vectorMaskFeather,
+  });
+}
+
+/** Photoshop gives each adjustment and fill a blank white mask, which is left out. */
+export async function attachPixelMask(conversion, record, node) {
+  const mask = findPixelMask(record);
+  const image = findMaskImage(record);
+  if (!mask || (!image && mask.defaultColor === 255)) return;
+  addMask(node, await storePixelNode(conversion, image), {
+    name: 'Mask',
+    mode: 'luminance',
+    background: mask.defaultColor / 255,
+    isDisabled: mask.disabled,
+    density: record.mask.userMaskDensity,
+    feather: record.mask.userMaskFeather,
+  });
+}
