@@ -46,3 +46,7 @@ function getElementAt(index) {
     configurable: true,
   });
 });
+
+globalThis.WeakRef ??= function WeakRef(target) {
+  return {deref: () => target};
+};

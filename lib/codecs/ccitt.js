@@ -1,5 +1,34 @@
 import {CCITTFaxDecoder} from 'pdfjs-dist/lib/core/ccitt.js';
 
+/* eslint no-underscore-dangle: ["error", {"allowAfterSuper": true}] */
+
+/**
+ * Some scanners write runs of length 0, and refer to them from the next row. libtiff keeps such runs.
+ * pdf.js would merge them away and lose the rest of the image.
+ */
+class FaxDecoder extends CCITTFaxDecoder {
+  keepEmptyRun(end, isBlack) {
+    if (
+      end === this.codingLine[this.codingPos] &&
+      end < this.columns &&
+      (this.codingPos & 1) !== isBlack
+    ) {
+      this.codingPos += 1;
+      this.codingLine[this.codingPos] = end;
+    }
+  }
+
+  _addPixels(end, isBlack) {
+    this.keepEmptyRun(end, isBlack);
+    super._addPixels(end, isBlack);
+  }
+
+  _addPixelsNeg(end, isBlack) {
+    this.keepEmptyRun(end, isBlack);
+    super._addPixelsNeg(end, isBlack);
+  }
+}
+
 /** Data with end-of-line codes starts with one, which has 11 zero bits. */
 function startsWithEndOfLine(bytes) {
   return bytes[0] === 0 && bytes[1] < 0x20;
@@ -27,7 +56,7 @@ export function* decodeCcitt(
       return bytes[inputOffset] ?? -1;
     },
   };
-  const decoder = new CCITTFaxDecoder(source, {
+  const decoder = new FaxDecoder(source, {
     K: k,
     Columns: width,
     Rows: height,

@@ -124,7 +124,7 @@ function* readPages(importer, pdfPages, onProgress) {
   }
   const {damageError} = importer;
   if (damageError && nodeLists.every((nodes) => nodes.length === 0))
-    throw new CorruptFileError(damageError.detail ?? damageError.stack);
+    throw new CorruptFileError(damageError.detail ?? damageError.message);
 
   for (const [index, nodes] of (yield* fitLayerLimit(
     importer,

@@ -104,7 +104,10 @@ export function* readSampledImage(importer, encodedImage, mask) {
   const colorKey = stream.getNumbers('Mask', 2 * channelCount);
   const matte = mask?.stream.getNumbers('Matte', channelCount);
   let alpha = null;
-  if (mask) alpha = (yield* readSampledImage(importer, mask)).samples;
+  if (mask)
+    alpha = yield* readMaskAlpha(importer, mask, {
+      isStencil: !stream.getStream('SMask'),
+    });
   else if (colorKey)
     alpha = yield* createColorKeyAlpha(storedSamples, colorKey, channelCount);
   else if (stream.getNumber('SMaskInData') && raster.stride > channelCount)
@@ -126,4 +129,10 @@ export function* readSampledImage(importer, encodedImage, mask) {
         )
       : samples,
   };
+}
+
+/** A stencil shows its image where its samples are 0. */
+function* readMaskAlpha(importer, mask, {isStencil}) {
+  const {samples} = yield* readSampledImage(importer, mask);
+  return isStencil ? samples.map((level) => 255 - level) : samples;
 }
