@@ -58,8 +58,7 @@ test('builds a brochure with a master, page numbers, linked frames and a wrapped
 
   await deckle.pressButton('Text');
   await touchCanvas(deckle, [-120, -180], [120, -20]);
-  await expect(page.getByLabel('Story text')).toBeFocused();
-  await page.keyboard.insertText(BODY_TEXT);
+  await deckle.typeStoryText(BODY_TEXT);
   await expect(page.getByText('This text does not fit.')).toBeVisible();
   await deckle.pressButton('Link frames');
   await deckle.pressButton('Page 2');

@@ -1,11 +1,5 @@
 import {decodeImageFile, expect, test} from './support/deckle';
 
-async function chooseColor(deckle, buttonName, hex) {
-  await deckle.pressButton(buttonName);
-  await deckle.fillField('Hex color', hex);
-  await deckle.pressButton('Done');
-}
-
 for (const [inputName, dragMethod] of [
   ['pen', 'dragPen'],
   ['finger', 'dragFinger'],
@@ -37,7 +31,7 @@ for (const [inputName, dragMethod] of [
     await dragThrough([-130, -40], [-130, 40]);
 
     await deckle.pressButton('Fill');
-    await chooseColor(deckle, 'Fill color', '#70c1b3');
+    await deckle.chooseColor('Fill color', '#70c1b3');
     await dragThrough([0, 0]);
     await expect
       .poll(async () => deckle.readScreenPixel(await deckle.getCanvasPoint()))
@@ -46,7 +40,7 @@ for (const [inputName, dragMethod] of [
     await dragThrough([-20, 0], [20, 0]);
     await deckle.pressButton('Select strokes');
     await dragThrough([-160, -90], [-100, -90], [-100, 110], [-160, 110]);
-    await chooseColor(deckle, 'Stroke color', '#ff1654');
+    await deckle.chooseColor('Stroke color', '#ff1654');
 
     const {getPixel} = await decodeImageFile(await deckle.exportFile('PNG'));
     const middleRow = Array.from({length: 1080}, (value, x) =>

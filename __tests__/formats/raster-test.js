@@ -8,6 +8,7 @@ import {exportFile, importFile} from '../../lib/formats';
 import {ImageFormat} from '../../lib/render';
 import {DocumentRepository} from '../../lib/storage';
 import {createPickedFile, createTestDocument} from '../support/documents';
+import {listFilePaths} from '../support/imports';
 import {decodePixels, encodePixels} from '../support/pixels';
 
 // An APP1 segment whose only EXIF tag is orientation 6: rotate 90° clockwise.
@@ -44,12 +45,6 @@ function importBytes(bytes, name = 'Photo.jpg') {
 async function exportBytes(request) {
   const {path, byteSize} = await exportFile({services, ...request});
   return services.fileSystem.readBytes(path, 0, byteSize);
-}
-
-function listFiles() {
-  return [...services.fileSystem.entries]
-    .filter(([, chunks]) => chunks)
-    .map(([path]) => path);
 }
 
 describe('import', () => {
@@ -97,7 +92,7 @@ describe('import', () => {
           await expect(importBytes(bytes.slice(0, length))).rejects.toThrow(
             'Could not read this file',
           );
-          expect(listFiles()).toEqual([]);
+          expect(listFilePaths(services.fileSystem)).toEqual([]);
         }),
         {seed: 1, numRuns: 40},
       );
@@ -215,6 +210,6 @@ describe('export', () => {
       }),
     ).rejects.toThrow('cancelled');
 
-    expect(listFiles()).toEqual([]);
+    expect(listFilePaths(services.fileSystem)).toEqual([]);
   });
 });

@@ -5,11 +5,11 @@ import {
   createImageLayer,
   createSolidPaint,
 } from '../../lib/document';
-import {exportFile, importFile} from '../../lib/formats';
+import {exportFile} from '../../lib/formats';
 import {prepareRasterAsset} from '../../lib/formats/raster/raster-asset';
 import {ImageFormat} from '../../lib/render';
-import {AssetStore, DocumentRepository} from '../../lib/storage';
-import {createPickedFile, createTestDocument} from './documents';
+import {AssetStore} from '../../lib/storage';
+import {createTestDocument} from './documents';
 import {insertJpegSegments} from './jpeg';
 import {encodePixels} from './pixels';
 
@@ -54,19 +54,6 @@ export async function exportDocument(document, options, request) {
     ),
     report,
   };
-}
-
-/** Imports a file, stores it and opens it again. Resolves to `{document, services, assetStore}`. */
-export async function importBytes(bytes, name = 'File') {
-  const services = await createNodeServices();
-  const repository = new DocumentRepository(services);
-  const {id} = await importFile({
-    services,
-    repository,
-    file: createPickedFile(name, bytes),
-  });
-  const {document, assetStore} = await repository.openDocument(id);
-  return {document, services, assetStore};
 }
 
 /** Resolves to an inch square that a photo of 600 × 600 pixels fills. */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import {createNodeServices} from '../../dev/stand-ins/node-services';
-import {readDocument} from '../../lib/formats';
+import {importFile, readDocument} from '../../lib/formats';
 import {UserError} from '../../lib/runtime';
-import {AssetStore} from '../../lib/storage';
+import {AssetStore, DocumentRepository} from '../../lib/storage';
 import {createPickedFile} from './documents';
 import {renderPage} from './rendering';
 
@@ -41,17 +41,52 @@ export function createDamagedCopies(bytes, count) {
   });
 }
 
-/** Imports and draws damaged copies of a file. Resolves to the errors that are not in the user's words. */
-export async function findUncleanErrors(bytes, count) {
+export function listFilePaths({entries}) {
+  return [...entries].filter(([, chunks]) => chunks).map(([path]) => path);
+}
+
+/** Imports a file, stores it and opens it again. Resolves to `{document, services, assetStore}`. */
+export async function importAndReopen(bytes, givenServices) {
+  const services = givenServices ?? (await createNodeServices());
+  const repository = new DocumentRepository(services);
+  const {id} = await importFile({
+    services,
+    repository,
+    file: createPickedFile('File', bytes),
+  });
+  const {document, assetStore} = await repository.openDocument(id);
+  return {document, services, assetStore};
+}
+
+/**
+ * Imports, reopens and draws damaged copies of `bytes`, which `createFile` can wrap in a container.
+ * Resolves to the errors that are not in the user's words, and the files that a refused import left.
+ */
+export async function findUncleanErrors(
+  bytes,
+  count,
+  createFile = (copy) => copy,
+) {
   const errors = [];
   for (const copy of createDamagedCopies(bytes, count)) {
+    const services = await createNodeServices();
     try {
-      const {document, render} = await importBytes(copy);
-      await render({
-        scale: 16 / Math.max(document.pages[0].width, document.pages[0].height),
+      const {document, assetStore} = await importAndReopen(
+        createFile(copy),
+        services,
+      );
+      const [{width, height}] = document.pages;
+      await renderPage(document, {
+        services,
+        assetStore,
+        scale: 16 / Math.max(width, height),
       });
     } catch (error) {
-      if (!(error instanceof UserError)) errors.push(error);
+      errors.push(
+        ...(error instanceof UserError
+          ? listFilePaths(services.fileSystem)
+          : [error]),
+      );
     }
   }
   return errors;

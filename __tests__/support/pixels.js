@@ -28,15 +28,21 @@ export function decodePixels(graphics, bytes) {
   );
 }
 
-/** Returns the bytes of an image file. `getPixel(x, y)` returns `[red, green, blue, alpha]`. */
-export function encodePixels(
-  {Skia},
-  {width, height, getPixel, format = ImageFormat.PNG},
-) {
+/** `getPixel(x, y)` returns `[red, green, blue, alpha]`. */
+export function createPixels({width, height, getPixel}) {
   const pixels = new Uint8Array(width * height * 4);
   for (let index = 0; index < width * height; index += 1) {
     pixels.set(getPixel(index % width, Math.floor(index / width)), 4 * index);
   }
+  return pixels;
+}
+
+/** Returns the bytes of an image file. */
+export function encodePixels(
+  {Skia},
+  {width, height, getPixel, format = ImageFormat.PNG},
+) {
+  const pixels = createPixels({width, height, getPixel});
   const image = createImageFromPixels(Skia, {pixels, width, height});
   const bytes = image.encodeToBytes(format, 95);
   image.dispose();

@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 
 import {useApp} from '../stores';
 import Label from './Label';
-import {CORNER_RADIUS, FLOATING_SHADOW, useColors} from './theme';
+import {CORNER_RADIUS, FLOATING_SHADOW, useColors, useIsTablet} from './theme';
 
 const BASE_DURATION_MS = 1200;
 const DURATION_PER_CHARACTER_MS = 70;
@@ -27,10 +27,11 @@ const styles = {
   },
 };
 
-/** Shows the current message below the header, where it covers no control. */
+/** Shows the current message below the header and toolbars, where it covers no control. */
 export default function MessageBar() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const {message, dismissMessage} = useStore(useApp().messageStore);
 
   useEffect(() => {
@@ -45,7 +46,8 @@ export default function MessageBar() {
 
   return (
     message && (
-      <View style={[styles.container, {top: insets.top + 120}]}>
+      <View
+        style={[styles.container, {top: insets.top + (isTablet ? 176 : 120)}]}>
         <View
           role="alert"
           style={[styles.message, {backgroundColor: colors.text}]}>

@@ -13,7 +13,7 @@ const styles = {
     marginTop: -12,
     marginBottom: -16,
   },
-  label: {flexGrow: 1, maxWidth: '75%'},
+  label: {flexGrow: 1, flexShrink: 0, maxWidth: '75%'},
   input: {
     width: 104,
     minWidth: TOUCH_TARGET_SIZE,

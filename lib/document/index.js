@@ -21,6 +21,7 @@ export * from './drafts';
 export * from './effects';
 export * from './fragments';
 export * from './image-frame-schema';
+export * from './layer-names';
 export * from './layer-tree';
 export * from './limits';
 export * from './page-numbers';

@@ -31,7 +31,7 @@ async function readStoredEntries() {
 }
 
 /** The steps that many flows share. */
-class DecklePage {
+export class DecklePage {
   constructor(page, pointer) {
     this.page = page;
     this.pointer = pointer;
@@ -61,6 +61,17 @@ class DecklePage {
     const field = this.page.getByRole('textbox', {name, exact: true});
     await field.fill(text);
     await field.blur();
+  }
+
+  async chooseColor(buttonName, hex) {
+    await this.pressButton(buttonName);
+    await this.fillField('Hex color', hex);
+    await this.pressButton('Done');
+  }
+
+  async typeStoryText(text) {
+    await expect(this.page.getByLabel('Story text')).toBeFocused();
+    await this.page.keyboard.insertText(text);
   }
 
   async createDocument({

@@ -1,15 +1,20 @@
-const STEP_COUNT = 12;
+const MAX_SEGMENT_STEP_COUNT = 12;
+const PATH_STEP_COUNT = 36;
 
 function interpolatePath(points) {
+  const stepCount = Math.min(
+    MAX_SEGMENT_STEP_COUNT,
+    Math.round(PATH_STEP_COUNT / (points.length - 1)),
+  );
   const steps = points
     .slice(1)
     .flatMap((end, index) =>
-      Array.from({length: STEP_COUNT}, (_, step) =>
+      Array.from({length: stepCount}, (_, step) =>
         Object.fromEntries(
           Object.keys(end).map((key) => [
             key,
             points[index][key] +
-              ((end[key] - points[index][key]) * (step + 1)) / STEP_COUNT,
+              ((end[key] - points[index][key]) * (step + 1)) / stepCount,
           ]),
         ),
       ),

@@ -22,6 +22,8 @@ const styles = {
     borderRadius: CORNER_RADIUS,
   },
   image: {backgroundColor: LIGHT_THEME.colors.workspace},
+  // A mask is painted in white or drawn in black.
+  mask: {backgroundColor: LIGHT_THEME.colors.secondaryText},
 };
 
 async function renderThumbnail(context, layerId, signal) {
@@ -62,7 +64,7 @@ export default function LayerThumbnail({layer: {id, type, maskSettings}}) {
         source={{uri}}
         resizeMode="contain"
         fadeDuration={0}
-        style={[styles.thumbnail, styles.image]}
+        style={[styles.thumbnail, maskSettings ? styles.mask : styles.image]}
       />
     );
   }

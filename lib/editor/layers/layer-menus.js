@@ -1,6 +1,7 @@
 import {
   createGroupLayer,
   createPixelLayer,
+  createUniqueLayerName,
   getSpreadLayerIds,
   releaseMask,
 } from '../../document';
@@ -30,7 +31,13 @@ export function getAddMenuItems(editor) {
     {
       label: 'Paint layer',
       icon: 'draw',
-      onPress: () => editor.addLayer('Add layer', createPixelLayer()),
+      onPress: () =>
+        editor.addLayer(
+          'Add layer',
+          createPixelLayer({
+            name: createUniqueLayerName(editor.getDocument(), 'Paint'),
+          }),
+        ),
     },
     {
       label: 'Empty group',

@@ -1,10 +1,10 @@
 import {
-  PAGE_NUMBER_FIELD,
   addStory,
   createParagraph,
   createStory,
   createTextLayer,
   deleteLayers,
+  deriveTextLayerName,
   getContainerMatrix,
   getFrameStory,
   getLayerMatrix,
@@ -23,7 +23,6 @@ import {getVectorSubpaths} from '../../render';
 import {getLeftmostOffset} from '../../text';
 
 const DEFAULT_NAME = 'Text';
-const MAX_DERIVED_NAME_LENGTH = 32;
 const BODY_SIZE_PT = 12;
 // In a document for the screen, this many lines of body text fit the short side of the page.
 const SCREEN_LINE_COUNT = 36;
@@ -114,10 +113,7 @@ export function finishTypedLayer(editor, layerId, typingEntry) {
   const {history} = editor;
   const {name, params} = history.document.layers.get(layerId);
   const paragraphs = getParagraphs(getFrameStory(history.document, layerId));
-  const text = paragraphs[0].text
-    .replaceAll(PAGE_NUMBER_FIELD, '#')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const text = paragraphs[0].text.trim();
   const lastEntry = history.undoEntries.at(-1);
   const followsTyping =
     history.undoEntries.includes(typingEntry) &&
@@ -127,12 +123,8 @@ export function finishTypedLayer(editor, layerId, typingEntry) {
       deleteLayers(draft, {layerIds: [layerId]}),
     );
   } else if (followsTyping && name === DEFAULT_NAME && text !== '') {
-    const derivedName = Array.from(text)
-      .slice(0, MAX_DERIVED_NAME_LENGTH)
-      .join('')
-      .trim();
     editor.execute('Rename', (draft) =>
-      updateLayer(draft, {layerId, name: derivedName}),
+      updateLayer(draft, {layerId, name: deriveTextLayerName(text)}),
     );
   }
   if (followsTyping && history.undoEntries.at(-1) !== lastEntry)

@@ -1,6 +1,6 @@
+import {TAGS, readFirstTiffDirectory} from '../../codecs/tiff/directory';
 import {CorruptFileError, concatenateBytes} from '../../runtime';
 import {createDataView, hasSignature} from '../shared/bytes';
-import {readFirstTiffDirectory} from '../shared/tiff-directory';
 
 const MARKERS = {
   jfif: 0xe0,
@@ -12,7 +12,6 @@ const MARKERS = {
 };
 // Baseline, extended and progressive, all with Huffman coding.
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
-const EXIF_TAGS = {orientation: 274, xResolution: 282, resolutionUnit: 296};
 const CENTIMETERS_PER_INCH = 2.54;
 const PROFILE_SIGNATURE = 'ICC_PROFILE\0';
 // The signature is followed by the number of the part and the count of parts.
@@ -69,22 +68,14 @@ function selectSegments(segments, marker, signature) {
   );
 }
 
-function readExifTags(segments) {
+function readExifDirectory(segments) {
   const [exif] = selectSegments(segments, MARKERS.exif, 'Exif\0');
   try {
-    return exif ? readFirstTiffDirectory(exif.data.subarray(6)) : new Map();
+    return exif ? readFirstTiffDirectory(exif.data.subarray(6)) : null;
   } catch {
     // Damaged EXIF data is common, and the pixels do not depend on it.
-    return new Map();
+    return null;
   }
-}
-
-function readExifDpi(segments) {
-  const tags = readExifTags(segments);
-  return (
-    (tags.get(EXIF_TAGS.xResolution)?.[0] ?? 0) *
-    (tags.get(EXIF_TAGS.resolutionUnit)?.[0] === 3 ? CENTIMETERS_PER_INCH : 1)
-  );
 }
 
 function readJfifDpi(segments) {
@@ -103,7 +94,7 @@ export function readJpegFrame(bytes) {
     FRAME_MARKERS.includes(marker),
   )?.data;
   if (data?.[0] !== 8) return null;
-  const orientation = readExifTags(segments).get(EXIF_TAGS.orientation)?.[0];
+  const orientation = readExifDirectory(segments)?.getNumber(TAGS.orientation);
   return {
     width: createDataView(data).getUint16(3),
     height: createDataView(data).getUint16(1),
@@ -136,7 +127,7 @@ export function readJpegMetadata(bytes) {
     )
     .map((data) => data.subarray(PROFILE_HEADER_BYTE_SIZE));
   return {
-    dpi: readExifDpi(segments) || readJfifDpi(segments) || null,
+    dpi: readExifDirectory(segments)?.getDpi() || readJfifDpi(segments) || null,
     profileBytes:
       profileParts.length > 0 ? concatenateBytes(profileParts) : null,
     profileRanges: profileSegments.map(({offset, endOffset}) => [

@@ -1,3 +1,4 @@
+import {crc32} from '@exodus/bytes/crc.js';
 import {Inflate, strFromU8} from 'fflate';
 
 import {
@@ -120,6 +121,7 @@ function parseEntries(directory) {
       ),
       isEncrypted: Boolean(header.getUint16(8, true) & ENCRYPTED_FLAG),
       method: header.getUint16(10, true),
+      checksum: header.getUint32(16, true),
       compressedByteSize: header.getUint32(20, true),
       byteSize: header.getUint32(24, true),
       headerOffset: header.getUint32(42, true),
@@ -227,13 +229,19 @@ class ZipArchive {
     );
   }
 
+  /** Resolves to the content of a file, after verifying its checksum. */
   async readEntry(path) {
-    const bytes = new Uint8Array(this.getEntry(path).byteSize);
+    const {byteSize, checksum} = this.getEntry(path);
+    const bytes = new Uint8Array(byteSize);
     let offset = 0;
     await this.streamEntry(path, (chunk) => {
       bytes.set(chunk, offset);
       offset += chunk.length;
     });
+    assertValid(
+      crc32(bytes) === checksum,
+      `ZIP entry ${path} does not have its declared checksum`,
+    );
     return bytes;
   }
 }

@@ -21,6 +21,7 @@ const styles = {
   column: {width: 312, borderLeftWidth: 1},
   tabs: {margin: 4},
   slot: {flex: 1},
+  openPanelSlot: {flex: 2},
   layersSlot: {flex: 1, borderTopWidth: 1},
 };
 
@@ -51,7 +52,7 @@ export default function DockedPanels({panel}) {
         />
       )}
       {!showsOnlyLayers && (
-        <View style={styles.slot}>
+        <View style={hasOtherPanel ? styles.openPanelSlot : styles.slot}>
           {hasOtherPanel ? (
             <PanelCloseContext value={closePanel}>
               <EditorErrorBoundary>

@@ -1,6 +1,7 @@
 import {
   createStory,
   createTextLayer,
+  deriveTextLayerName,
   normalizeStoryText,
 } from '../../../document';
 import {reverseSubpath} from '../../../geometry';
@@ -59,10 +60,9 @@ function createTextName(runs) {
     .slice(0, NAME_LENGTH)
     .map(({text}) => text.slice(0, 2 * NAME_LENGTH))
     .join('');
-  const words = normalizeStoryText(start.replaceAll(CHARACTERS.pageNumber, '#'))
-    .replace(/[\s\ufffc]+/g, ' ')
-    .trim();
-  return Array.from(words).slice(0, NAME_LENGTH).join('') || 'Text';
+  return deriveTextLayerName(
+    normalizeStoryText(start.replaceAll(CHARACTERS.pageNumber, '#')),
+  );
 }
 
 export function getStoryName(conversion, storyId) {

@@ -1,6 +1,7 @@
 import {
   createParagraph,
   createTextLayer,
+  deriveTextLayerName,
   transformPaint,
 } from '../../../../document';
 import {
@@ -14,7 +15,6 @@ import {createLayerNode} from '../../../shared/layer-nodes';
 import {readLineText} from './line-text';
 import {UNSPACED_SCRIPT_PATTERN, groupLines} from './paragraphs';
 
-const MAX_NAME_CHARACTER_COUNT = 40;
 // An embedded font has no kerning, so edited lines are slightly longer than the original ones.
 const FRAME_WIDTH_FACTOR = 1.008;
 const POSITION_PRECISION = 100;
@@ -198,11 +198,7 @@ export function createTextNode({block, bounds, blendMode}) {
   const getPaintStyle = createPaintConverter(pageToLayer);
   const glyphRuns = createGlyphRuns(allLines, origin, getPaintStyle);
   const layer = createTextLayer({
-    name:
-      [...lines[0].text.replace(/\s+/g, ' ')]
-        .slice(0, MAX_NAME_CHARACTER_COUNT)
-        .join('')
-        .trim() || 'Text',
+    name: deriveTextLayerName(lines[0].text),
     ...(isPointText
       ? {sizing: 'auto'}
       : {

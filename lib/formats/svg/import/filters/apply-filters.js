@@ -5,7 +5,6 @@ import {
   toRect,
   transformBounds,
 } from '../../../../geometry';
-import {BLEND_MODES_BY_CSS_NAME} from '../../constants';
 import {clipNodeToRect, createGroupNode} from '../../../shared/layer-nodes';
 import {matchEffects} from './match-effects';
 import {canRasterizeFilter, rasterizeFilter} from './rasterize-filter';
@@ -37,14 +36,6 @@ function addEffects(node, effects, {bounds, region}) {
     : effectNode;
 }
 
-/** Inkscape before 1.0 writes a blend mode as a last primitive that blends with the background. */
-function findBackgroundBlendMode({primitives}) {
-  const {name, attributes} = primitives.at(-1);
-  return name === 'feBlend' && attributes.in2 === 'BackgroundImage'
-    ? BLEND_MODES_BY_CSS_NAME.get(attributes.mode ?? 'normal')
-    : undefined;
-}
-
 function* applyFilter(node, filter, bounds) {
   const {
     region,
@@ -53,16 +44,6 @@ function* applyFilter(node, filter, bounds) {
   if (!region) {
     node.layer.visible = false;
     return node;
-  }
-  const blendMode = findBackgroundBlendMode(filter);
-  if (blendMode) {
-    const primitives = filter.primitives.slice(0, -1);
-    const blendedNode =
-      primitives.length > 0
-        ? yield* applyFilter(node, {...filter, primitives}, bounds)
-        : node;
-    blendedNode.layer.blendMode = blendMode;
-    return blendedNode;
   }
   const effects = yield* matchEffects(filter);
   if (effects) return addEffects(node, effects, {bounds, region});

@@ -1,7 +1,7 @@
 import {
-  MAX_NAME_LENGTH,
   createParagraph,
   createTextLayer,
+  deriveTextLayerName,
 } from '../../../../document';
 import {
   IDENTITY_MATRIX,
@@ -79,12 +79,9 @@ function* applyStretch(engine, {characters, length, scalesGlyphs}) {
 }
 
 function createBlockNode({x, y, path, bounds, lines}, isVertical) {
-  const name =
-    lines[0].characters
-      .map(({text}) => text)
-      .join('')
-      .trim()
-      .slice(0, MAX_NAME_LENGTH) || 'Text';
+  const name = deriveTextLayerName(
+    lines[0].characters.map(({text}) => text).join(''),
+  );
   const transform = path
     ? IDENTITY_MATRIX
     : multiplyMatrices(
