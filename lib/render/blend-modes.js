@@ -91,8 +91,9 @@ export const BLEND_MODES = {
   },
   vividLight: {
     label: 'Vivid Light',
+    // Unlike in Color Burn and Color Dodge, a source of 0 or 1 wins over any backdrop.
     formula:
-      'mix(burnColor(b, 2.0 * s), dodgeColor(b, 2.0 * s - 1.0), step(0.5, s))',
+      'mix(mix(burnColor(b, 2.0 * s), dodgeColor(b, 2.0 * s - 1.0), step(0.5, s)), s, step(0.499, abs(s - 0.5)))',
   },
   linearLight: {label: 'Linear Light', formula: 'b + 2.0 * s - 1.0'},
   pinLight: {

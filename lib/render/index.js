@@ -30,6 +30,6 @@ export * from './text';
 export * from './vector';
 export * from './views';
 export {buildStackIndex} from './scene/stack-index';
-export {listOutsideEffects} from './compositor/effects';
+export {drawWithEffects, listOutsideEffects} from './compositor/effects';
 export {getImageFrameFill} from './layer-types/image-frame';
 export {getOverlayGradient} from './effects/effect-types';

@@ -1,4 +1,10 @@
 import {hasSignature} from '../../runtime';
+import {
+  createRasterEstimator,
+  estimateDocumentByteSize,
+} from '../shared/size-estimates';
+
+const estimateCompositeByteSize = createRasterEstimator(3);
 
 export const psdFormat = {
   id: 'psd',
@@ -8,5 +14,14 @@ export const psdFormat = {
   importer: {
     matches: (header) => hasSignature(header, '8BPS'),
     load: () => import('./import/import-psd'),
+  },
+  exporter: {
+    isSinglePage: true,
+    description:
+      'Layers, masks, text and adjustments that stay editable in Photoshop.',
+    listSettings: () => ['pages', 'size', 'colorMode'],
+    estimateByteSize: (request) =>
+      estimateDocumentByteSize(request) + estimateCompositeByteSize(request),
+    load: () => import('./export/export-psd'),
   },
 };

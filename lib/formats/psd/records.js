@@ -56,3 +56,7 @@ export function writeBox(bounds) {
   const {minX = 0, minY = 0, maxX = 0, maxY = 0} = bounds ?? {};
   return {left: minX, top: minY, right: maxX, bottom: maxY};
 }
+
+export function writePixelLength(value) {
+  return {units: 'Pixels', value};
+}

@@ -26,19 +26,21 @@ function snapToPixel({x, y}) {
 }
 
 /** Returns the points `{start, center, end}` of a gradient across the bounds `frame`. */
-export function getGradientLine({angle = 0, scale = 1, offset}, frame) {
+export function getGradientLine({style, angle = 0, scale = 1, offset}, frame) {
   const {start, end} = getOverlayGradient(
     {shape: 'linear', angleDeg: -angle, scale, centerOffset: offset},
     frame,
   );
   const center = interpolatePoint(start, end, 0.5);
-  return getDistance(snapToPixel(center), snapToPixel(end)) > 0
-    ? {
-        start: snapToPixel(start),
-        center: snapToPixel(center),
-        end: snapToPixel(end),
-      }
-    : {start, center, end};
+  const line = {
+    start: snapToPixel(start),
+    center: snapToPixel(center),
+    end: snapToPixel(end),
+  };
+  if (getDistance(line.center, line.end) === 0) return {start, center, end};
+  return style === 'reflected'
+    ? {...line, start: interpolatePoint(line.end, line.center, 2)}
+    : line;
 }
 
 /** Returns the stops along a gradient's whole line. Those of a reflected one run outward from its center. */
