@@ -16,6 +16,8 @@ export const ERROR_MESSAGES = {
 export const REPORT_MESSAGES = {
   damagedContent: 'Part of a page is damaged and was left out.',
   damagedImage: 'An image could not be read and was left out.',
+  annotation:
+    'Comments and form entries that the file stores no picture of were left out.',
   mesh: 'A gradient mesh was converted to RGB pixels.',
   mixedInks: 'A mix of spot colors was converted to process colors.',
   spotImage: 'An image in spot colors was converted to process colors.',

@@ -42,6 +42,7 @@ export class PdfImporter {
     this.faces = listFontFaces(document, services);
     this.fontLoader = new FontLoader({services, assetStore});
     this.spotSwatches = new Map();
+    this.tilingPaints = new Map();
     this.pressProfile = null;
     this.reportEntries = new Map();
     this.outcomesByReader = new Map();

@@ -20,6 +20,12 @@ const MAX_KNOT_COUNT = 2048;
 const CURVE_KNOT_COUNT = 32;
 const PROGRAM_KNOT_COUNT = 256;
 const MAX_SAMPLED_INPUT_COUNT = 8;
+// PDF measures angles in degrees and gives atan two operands. The evaluator takes radians and one operand.
+const ANGLE_OPERATOR_PROGRAMS = {
+  sin: `${Math.PI / 180} mul sin`,
+  cos: `${Math.PI / 180} mul cos`,
+  atan: `exch 1 index div atan ${180 / Math.PI} mul exch 0 lt {180 add} if dup 0 lt {360 add} if`,
+};
 
 /** Maps `value` from the pair of numbers at `index` of `source` to that of `target`. */
 function mapRange(value, source, target, index = 0) {
@@ -148,8 +154,11 @@ function* readStitchingFunction(dictionary, {domain}, importer) {
 
 /** The calculator has only arithmetic and conditions: no loops, and no access to anything else. */
 function* readCalculatorFunction(stream, {domain, range}) {
+  const source = new TextDecoder()
+    .decode(yield* readStream(stream))
+    .replace(/\b(sin|cos|atan)\b/g, (name) => ANGLE_OPERATOR_PROGRAMS[name]);
   const program = new PostScriptParser(
-    new PostScriptLexer(new Stream(yield* readStream(stream))),
+    new PostScriptLexer(new Stream(new TextEncoder().encode(source))),
   ).parse();
   const evaluator = new PostScriptEvaluator(program);
   return {

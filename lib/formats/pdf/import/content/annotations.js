@@ -6,18 +6,33 @@ import {
   transformBounds,
 } from '../../../../geometry';
 import {REPORT_MESSAGES} from '../messages';
+import {decodeText} from '../syntax/text-strings';
 import {paintForm} from './forms';
 import {Interpreter} from './interpreter';
 
 // The Hidden and NoView flags.
 const HIDDEN_FLAGS = 2 | 32;
 
+function isShown(annotation) {
+  return (
+    !(annotation.getNumber('F') & HIDDEN_FLAGS) &&
+    annotation.get('Subtype') !== 'Popup'
+  );
+}
+
+/** Links and empty form fields show nothing of their own. */
+function hasContent(annotation) {
+  const subtype = annotation.get('Subtype');
+  return subtype === 'Widget'
+    ? Boolean(
+        decodeText(
+          annotation.get('V') ?? annotation.getDictionary('Parent')?.get('V'),
+        ),
+      )
+    : subtype !== 'Link';
+}
+
 function findAppearance(annotation) {
-  if (
-    annotation.getNumber('F') & HIDDEN_FLAGS ||
-    annotation.get('Subtype') === 'Popup'
-  )
-    return undefined;
   const appearance = annotation.getDictionary('AP')?.getDictionary('N');
   return appearance?.data
     ? appearance
@@ -48,8 +63,12 @@ export function* readAnnotationItems(importer, {dictionary, resources}, state) {
   scope.beginMarkedContent({
     groups: [{name: 'Comments and form fields', visible: true, locked: false}],
   });
-  for (const annotation of dictionary.listDictionaries('Annots')) {
+  for (const annotation of dictionary
+    .listDictionaries('Annots')
+    .filter(isShown)) {
     const form = findAppearance(annotation);
+    if (!form && hasContent(annotation))
+      importer.addReportEntry(REPORT_MESSAGES.annotation);
     const placement = form && getPlacement(annotation, form);
     if (!placement) continue;
     scope.beginMarkedContent({

@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   intersectBounds,
   multiplyMatrices,
   uniteBounds,
@@ -117,12 +118,15 @@ export function createSoftMask(
       const transfer =
         dictionary.getDictionary('TR') &&
         (yield* readFunction(importer, dictionary.get('TR')));
+      const [low, high] = [0, 1].map((level) =>
+        transfer ? transfer.evaluate([level])[0] : level,
+      );
+      // The opacity of a mask layer is its density.
+      node.layer.opacity = clampNumber(1 - Math.min(low, high), 0, 1);
       const settings = {
         mode: dictionary.get('S') === 'Alpha' ? 'alpha' : 'luminance',
         background: getBackdropLevel(dictionary.getNumbers('BC')),
-        isInverted:
-          Boolean(transfer) &&
-          transfer.evaluate([0])[0] > transfer.evaluate([1])[0],
+        isInverted: low > high,
       };
       return {node, settings};
     },

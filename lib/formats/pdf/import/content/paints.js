@@ -66,7 +66,9 @@ function listCellOffsets(cellSize, step) {
       MAX_TILE_OVERLAP_COUNT,
       Math.max(1, Math.ceil(cellSize / step - STEP_TOLERANCE)),
     ),
-  ).map((index) => -index * step);
+  )
+    .map((index) => -index * step)
+    .reverse();
 }
 
 function* readTilingPaint({importer, resources}, stream, {matrix, color}) {
@@ -126,8 +128,8 @@ export function* readPaint(scope, side, bounds) {
     )
       importer.addReportEntry(REPORT_MESSAGES.overprint);
     source.paint ??= createSolidPaint(color);
+    return source.paint;
   }
-  if (source.paint) return source.paint;
   const matrix = multiplyMatrices(
     pattern.baseMatrix,
     pattern.dictionary.getMatrix('Matrix'),
@@ -135,11 +137,13 @@ export function* readPaint(scope, side, bounds) {
   const shading = pattern.dictionary.getDictionary('Shading');
   if (shading) return yield* readShadingPaint(scope, shading, {matrix, bounds});
   if (!getDeterminant(matrix)) return null;
-  const paint = yield* readTilingPaint(scope, pattern.dictionary, {
-    matrix,
-    color,
-  });
+  const paints = importer.tilingPaints.get(pattern.dictionary) ?? new Map();
+  const key = JSON.stringify([matrix, color]);
+  const paint =
+    paints.get(key) ??
+    (yield* readTilingPaint(scope, pattern.dictionary, {matrix, color}));
   // Layers can be used only once, and a Paint any number of times.
-  if (!needsLayers(paint)) source.paint = paint;
+  if (!needsLayers(paint))
+    importer.tilingPaints.set(pattern.dictionary, paints.set(key, paint));
   return paint;
 }

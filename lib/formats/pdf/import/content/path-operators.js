@@ -5,6 +5,7 @@ import {
   getDeterminant,
   getMatrixScale,
   getSubpathsBounds,
+  hasOverlap,
   intersectBounds,
   invertMatrix,
   transformSubpaths,
@@ -96,7 +97,17 @@ function* paintPath(scope, subpaths, {fillRule, isStroked}) {
         (state.lineWidth * getMatrixScale(state.matrix) || 1) / 2,
       )
     : pathBounds;
-  if (!intersectBounds(bounds, state.clipBounds)) return;
+  // Crop marks are often one path, which surrounds the page without touching it.
+  const isInClip = (subpath) =>
+    hasOverlap(
+      expandBounds(getSubpathsBounds([subpath]), bounds.maxX - pathBounds.maxX),
+      state.clipBounds,
+    );
+  if (
+    !intersectBounds(bounds, state.clipBounds) ||
+    (subpaths.length > 1 && !subpaths.some(isInClip))
+  )
+    return;
   const shape = {subpaths, fillRule, bounds};
   const fill = fillRule ? yield* readPaint(scope, 'fill', bounds) : null;
   const strokePaint = isStroked

@@ -126,8 +126,11 @@ class ImportedFont {
       (typeof mappedText === 'string' &&
         cleanText(mappedText).replace(/[\ufdd0\ufffc\ufffd]/g, '')) ||
       cleanText(description.text);
+    // A glyph without a width, such as a dot of an Arabic letter, is part of another character.
     description.isUnknown =
-      text === '' && this.program?.hasOutline(description.glyphId);
+      text === '' &&
+      description.width !== 0 &&
+      this.program?.hasOutline(description.glyphId);
     description.text = description.isUnknown
       ? getPrivateCharacter(description.glyphId)
       : text

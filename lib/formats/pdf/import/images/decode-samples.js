@@ -1,4 +1,3 @@
-import {Jbig2Image} from 'pdfjs-dist/lib/core/jbig2.js';
 import {JpxImage} from 'pdfjs-dist/lib/core/jpx.js';
 import {Stream} from 'pdfjs-dist/lib/core/stream.js';
 
@@ -12,7 +11,7 @@ import {
 } from '../../../../runtime';
 import {decodeCmykJpeg} from '../../../raster/ink-images';
 import {readJpegFrame, removeJpegMetadata} from '../../../raster/jpeg-metadata';
-import {readStream} from '../syntax/streams';
+import {decodeJbig2} from './decode-jbig2';
 
 /**
  * Decoded image data. A pixel has `stride` samples of `bitDepth` bits, and a row starts at a whole byte.
@@ -21,7 +20,6 @@ import {readStream} from '../syntax/streams';
  */
 
 const DEFAULT_FAX_WIDTH = 1728;
-const MAX_READS_PER_BYTE = 64;
 
 export function getRowByteSize({width, stride, bitDepth}) {
   return Math.ceil((width * stride * bitDepth) / 8);
@@ -68,35 +66,6 @@ function decodeJpeg2000(data) {
     }
   });
   return {bytes, width, height, bitDepth: 8, stride};
-}
-
-/** On damaged data, the JBIG2 decoder reads its last byte without end. This view of `bytes` stops it. */
-function limitRepeatedReads(bytes) {
-  const readCounts = new Uint8Array(bytes.length + 1);
-  return new Proxy(bytes, {
-    get(target, key) {
-      if (key === 'length') return bytes.length;
-      const offset = Math.min(Number(key), bytes.length);
-      readCounts[offset] += 1;
-      if (readCounts[offset] > MAX_READS_PER_BYTE)
-        throw new CorruptFileError(
-          `JBIG2 segment continues past its end at offset ${offset}`,
-        );
-      return bytes[offset];
-    },
-  });
-}
-
-function* decodeJbig2(bytes, parameters) {
-  const globals = parameters.getStream('JBIG2Globals');
-  const parts = globals ? [yield* readStream(globals), bytes] : [bytes];
-  return new Jbig2Image().parseChunks(
-    parts.map((data) => ({
-      data: limitRepeatedReads(data),
-      start: 0,
-      end: data.length,
-    })),
-  );
 }
 
 function* decodeFax(data, parameters, height) {

@@ -43,6 +43,25 @@ function* assertStructureStreamSizes(bytes, type) {
   }
 }
 
+/**
+ * In an updated file, Prev can point at the spaces before a cross-reference stream, which
+ * the parser does not skip. This turns them into leading zeros of its object number, in place.
+ */
+function padCrossReferenceNumbers(bytes) {
+  const readText = (offset) =>
+    String.fromCharCode(...bytes.subarray(offset, offset + 128));
+  for (
+    let offset = findText(bytes, 'Prev');
+    offset >= 0;
+    offset = findText(bytes, 'Prev', offset + 1)
+  ) {
+    const target = Number(readText(offset).match(/^Prev\s+(\d+)\s*[/>]/)?.[1]);
+    const spaces =
+      target > 0 && readText(target).match(/^\s+(?=\d+ \d+ obj)/)?.[0];
+    if (spaces) bytes.fill('0'.charCodeAt(0), target, target + spaces.length);
+  }
+}
+
 /** Resolves to the parsed file, or to null if `password` does not open it. */
 async function parseWithPassword(bytes, password) {
   try {
@@ -59,6 +78,7 @@ async function parseWithPassword(bytes, password) {
 export async function openPdf(bytes, {options, askQuestion, signal}) {
   await runTask(assertStructureStreamSizes(bytes, 'ObjStm'), signal);
   await runTask(assertStructureStreamSizes(bytes, 'XRef'), signal);
+  padCrossReferenceNumbers(bytes);
   let {password} = options;
   for (;;) {
     const pdf = await parseWithPassword(bytes, password);

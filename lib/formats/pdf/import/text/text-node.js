@@ -17,7 +17,6 @@ import {UNSPACED_SCRIPT_PATTERN, groupLines} from './paragraphs';
 
 // An embedded font has no kerning, so edited lines are slightly longer than the original ones.
 const FRAME_WIDTH_FACTOR = 1.008;
-const POSITION_PRECISION = 100;
 const MIN_BASELINE_SHIFT_EMS = 0.05;
 
 /** Returns a function that gives the `{color, fillPaint, stroke}` of a fragment in layer coordinates. Equal paints give one object. */
@@ -100,17 +99,18 @@ function createGlyphRuns(lines, origin, getPaintStyle) {
           run.glyphIds.push(id);
           run.glyphTexts.push(partIndex === 0 ? text : '');
           run.positions.push(
-            Math.round(
-              (m[0] * offset + m[2] * y + m[4] - origin.x) * POSITION_PRECISION,
-            ) / POSITION_PRECISION,
-            Math.round(
-              (m[1] * offset + m[3] * y + m[5] - origin.y) * POSITION_PRECISION,
-            ) / POSITION_PRECISION,
+            m[0] * offset + m[2] * y + m[4] - origin.x,
+            m[1] * offset + m[3] * y + m[5] - origin.y,
           );
         }
       }
     });
-  return runs;
+  // Typed arrays are smaller in memory, and faster to save.
+  return runs.map((item) => ({
+    ...item,
+    glyphIds: new Uint16Array(item.glyphIds),
+    positions: new Float32Array(item.positions),
+  }));
 }
 
 function createCharacterFormat(part, line, {getPaintStyle, isCurved}) {

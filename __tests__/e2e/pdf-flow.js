@@ -1,0 +1,57 @@
+import {
+  HELVETICA_RESOURCES,
+  createPdf,
+  encryptPdf,
+} from '../../dev/fixtures/pdf';
+import {expect, test} from './support/deckle';
+
+const PDF_BYTES = createPdf({
+  pages: ['One', 'Two', 'Three'].map(
+    (text) => `BT /F 20 Tf 14 30 Td (${text}) Tj ET`,
+  ),
+  resources: HELVETICA_RESOURCES,
+});
+
+function describeFile(buffer) {
+  return {name: 'Menu.pdf', mimeType: 'application/pdf', buffer};
+}
+
+function pollLayerNames(deckle) {
+  return expect.poll(async () =>
+    (await deckle.readStoredLayers()).map(({name}) => name),
+  );
+}
+
+test('a locked PDF asks for its password and a page range, and opens as text layers', async ({
+  deckle,
+  page,
+}) => {
+  await deckle.importFile(describeFile(await encryptPdf(PDF_BYTES, 'sesame')));
+  await page.getByLabel('Password').fill('guess');
+  await deckle.pressButton('Unlock');
+  await expect(page.getByText('That password is not right')).toBeVisible();
+  await page.getByLabel('Password').fill('sesame');
+  await deckle.pressButton('Unlock');
+
+  await page.getByLabel('From page').fill('4');
+  await deckle.pressButton('Continue');
+  await expect(page.getByText('Enter a page from 1 to 3')).toBeVisible();
+  await page.getByLabel('From page').fill('2');
+  await deckle.pressButton('Continue');
+
+  await deckle.waitForEditor();
+  await pollLayerNames(deckle).toEqual(['Two', 'Three']);
+});
+
+test('placing a PDF asks which page to place', async ({deckle, page}) => {
+  await deckle.createDocument();
+  await deckle.pressButton('Layers');
+  await deckle.pickFile(describeFile(PDF_BYTES), () =>
+    deckle.chooseMenuItem('Add layer', 'Place file'),
+  );
+
+  await page.getByLabel('Page', {exact: true}).fill('3');
+  await deckle.pressButton('Continue');
+
+  await pollLayerNames(deckle).toContain('Three');
+});
