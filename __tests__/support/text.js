@@ -9,7 +9,7 @@ import {runTask} from '../../lib/runtime';
 import {FontLoader, TextEngine} from '../../lib/text';
 
 /** Every glyph of Cousine is 0.6 em wide, so a character takes 6 px and a line 12 px. */
-export const MONOSPACE_FORMAT = {fontFamily: 'Cousine', fontSize: 10};
+const MONOSPACE_FORMAT = {fontFamily: 'Cousine', fontSize: 10};
 
 const services = {loadBundledAsset};
 const fontLoader = new FontLoader({services});

@@ -86,7 +86,7 @@ export function findPrintableColor(color, colorTransforms) {
   };
 }
 
-export function isRgbBlack({space, components}) {
+function isRgbBlack({space, components}) {
   return space === 'rgb' && components.every((value) => value === 0);
 }
 

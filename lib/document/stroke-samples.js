@@ -1,7 +1,7 @@
 import {transformPoint} from '../geometry';
 
 /** The fields of one sample, in their order in a stroke's Float32Array. */
-export const SAMPLE_FIELDS = [
+const SAMPLE_FIELDS = [
   'x',
   'y',
   'pressure',

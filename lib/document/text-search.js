@@ -16,7 +16,7 @@ function isInWord(text, index) {
   );
 }
 
-export function createParagraphRange(
+function createParagraphRange(
   {id: paragraphId, text},
   start = 0,
   end = text.length,

@@ -284,7 +284,7 @@ function mergeEnds(last, first) {
 }
 
 /** Returns an open subpath in the direction in which `reference` is its last node. */
-export function orientToEnd(subpaths, {subpathIndex, nodeIndex}) {
+function orientToEnd(subpaths, {subpathIndex, nodeIndex}) {
   return nodeIndex === 0
     ? reverseSubpath(subpaths[subpathIndex])
     : subpaths[subpathIndex];

@@ -1,6 +1,6 @@
 import {throwIfCancelled} from './errors';
 
-export const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 8;
 
 export function yieldToEventLoop() {
   return new Promise((resolve) => {

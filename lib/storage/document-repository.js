@@ -9,7 +9,7 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 const DOCUMENTS_DIRECTORY = 'documents';
 const INDEX_KEY = 'documentIndex';
 
-export function getDocumentDirectory(documentId) {
+function getDocumentDirectory(documentId) {
   return `${DOCUMENTS_DIRECTORY}/${documentId}`;
 }
 

@@ -15,7 +15,7 @@ const HYPHENATION_ZONE_EMS = {justified: 1, ragged: 2.5};
 const WIDTH_TOLERANCE = 0.001;
 const HYPHEN = '-';
 
-export function isJustified({alignment}) {
+function isJustified({alignment}) {
   return alignment === 'justify' || alignment === 'justifyAll';
 }
 

@@ -14,7 +14,7 @@ const RING_RADIUS = 46;
 const RING_WIDTH = 16;
 
 /** Resolves to the color of all layers on white paper at a ToolEvent. `passOptions` are those of a Pass. */
-export async function sampleCanvasColor(editor, {spread, x, y}, passOptions) {
+async function sampleCanvasColor(editor, {spread, x, y}, passOptions) {
   const {context} = editor;
   const scale = editor.renderer.tileScale;
   const bounds = createBounds(

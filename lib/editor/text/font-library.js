@@ -9,7 +9,7 @@ const LIBRARY_DIRECTORY = 'fonts';
 const MAX_FONT_BYTE_SIZE = 50 * 1024 ** 2;
 
 /** An app resource with the fonts that the user imported. A document gets its own copy of those that it uses. */
-export function createFontLibrary({services}) {
+function createFontLibrary({services}) {
   return createPersistentStore(services.keyValueStore, 'fonts', {assets: []});
 }
 

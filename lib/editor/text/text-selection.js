@@ -13,7 +13,7 @@ import {getTextSession} from './text-session';
 const MIN_BOLD_WEIGHT = 600;
 
 /** Returns `{storyId, range}` for the selection in the edited story, or else for all of each selected text layer. */
-export function getTextTargets(editor) {
+function getTextTargets(editor) {
   const {storyId, range} = getTextSession(editor).store.getState();
   if (storyId) return [{storyId, range}];
   const document = editor.getDocument();

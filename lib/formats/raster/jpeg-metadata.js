@@ -18,7 +18,7 @@ const PROFILE_SIGNATURE = 'ICC_PROFILE\0';
 const PROFILE_HEADER_BYTE_SIZE = PROFILE_SIGNATURE.length + 2;
 
 /** Returns the segments `{marker, offset, endOffset, data}` up to and including the first scan header. */
-export function readJpegSegments(bytes) {
+function readJpegSegments(bytes) {
   const view = createDataView(bytes);
   const segments = [];
   let offset = bytes.indexOf(0xff, 2);

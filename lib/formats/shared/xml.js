@@ -2,7 +2,7 @@ import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {SaxesParser} from 'saxes';
 
 import {assertNestingDepth} from '../../document';
-import {CorruptFileError, UserError, runTask, runTaskSync} from '../../runtime';
+import {CorruptFileError, UserError, runTask} from '../../runtime';
 
 /**
  * `name` has no namespace prefix, whereas the keys of `attributes` keep theirs. `children` holds
@@ -10,7 +10,7 @@ import {CorruptFileError, UserError, runTask, runTaskSync} from '../../runtime';
  * @typedef {{name: string, prefix: string, attributes: Object<string, string>, parent: XmlElement | null, children: XmlElement[], content: (XmlElement | string)[]}} XmlElement
  */
 
-export const MAX_ENTITY_EXPANSION_LENGTH = 10_000_000;
+const MAX_ENTITY_EXPANSION_LENGTH = 10_000_000;
 
 const CHUNK_LENGTH = 16 * 1024;
 const ENCODING_PATTERN =
@@ -138,11 +138,6 @@ function* buildElementTree(text, {keepsInstructions = false}) {
  */
 export function parseXml(text, {signal, ...options} = {}) {
   return runTask(buildElementTree(text, options), signal);
-}
-
-/** Like parseXml, without suspending. Use it for short text. */
-export function parseXmlSync(text, options = {}) {
-  return runTaskSync(buildElementTree(text, options));
 }
 
 export function findChild(element, name) {

@@ -9,7 +9,7 @@ import {
 } from '../../runtime';
 import {createDataView, hasSignature} from './bytes';
 
-export const MAX_EXPANDED_BYTE_SIZE = 2 * 1024 ** 3;
+const MAX_EXPANDED_BYTE_SIZE = 2 * 1024 ** 3;
 
 // Signatures and record sizes of PKWARE's APPNOTE, section 4.3.
 const LOCAL_HEADER = {signature: 'PK\x03\x04', size: 30};

@@ -7,32 +7,21 @@ import {
 import {
   createBounds,
   createScale,
-  createTranslation,
   getMatrixScale,
-  intersectBounds,
-  invertMatrix,
   multiplyMatrices,
-  roundBoundsOut,
-  transformBounds,
 } from '../../geometry';
 import {runTaskSync} from '../../runtime';
 import {beginLayer, clipToBounds, recordPicture, toSkiaMatrix} from '../skia';
 import {drawTransformed} from '../views';
 import {LiveComposite} from './live-composite';
 import {drawPaper} from './paper';
+import {listSpreadViews} from './spread-views';
 import {TileCache, getStaleBounds} from './tile-cache';
 import {TileScheduler} from './tile-scheduler';
-import {drawTiles, getSpreadPixelBounds, listTiles, renderTile} from './tiles';
+import {drawTiles, listTiles, renderTile} from './tiles';
 
 // During a pinch, tiles are scaled by up to this factor before new ones are rendered.
 const MAX_TILE_STRETCH = 2;
-
-/**
- * @typedef {{matrix: Matrix, width: number, height: number, pixelRatio: number, isMoving?: boolean}} Viewport
- *   `matrix` maps workspace coordinates to points on the screen.
- * @typedef {{spread: Spread, scale: number, bounds: Bounds, screenMatrix: Matrix}} SpreadView
- *   The visible part of a spread in device space. `screenMatrix` maps that space to the screen.
- */
 
 /** Draws the editor's canvas from cached tiles, and keeps them current in time slices. */
 export class CanvasRenderer {
@@ -205,39 +194,9 @@ export class CanvasRenderer {
   }
 
   getSpreadViews() {
-    if (!this.viewport) return [];
-    const {matrix, width, height, pixelRatio} = this.viewport;
-    const scale = this.tileScale;
-    const screenBounds = createBounds(0, 0, width, height);
-    const {minY, maxY} = transformBounds(invertMatrix(matrix), screenBounds);
-    const alignToPixel = (value, index) =>
-      index < 4 ? value : Math.round(value * pixelRatio) / pixelRatio;
-    return this.getSpreads()
-      .filter(
-        (spread) =>
-          spread.y - spread.bleed < maxY &&
-          spread.y + spread.height + spread.bleed > minY,
-      )
-      .map((spread) => {
-        const screenMatrix = multiplyMatrices(
-          matrix,
-          createTranslation(spread.x, spread.y),
-          createScale(1 / scale),
-        ).map(alignToPixel);
-        const visibleBounds = roundBoundsOut(
-          transformBounds(invertMatrix(screenMatrix), screenBounds),
-        );
-        return {
-          spread,
-          scale,
-          screenMatrix,
-          bounds: intersectBounds(
-            visibleBounds,
-            getSpreadPixelBounds(spread, scale),
-          ),
-        };
-      })
-      .filter(({bounds}) => bounds);
+    return this.viewport
+      ? listSpreadViews(this.getSpreads(), this.viewport, this.tileScale)
+      : [];
   }
 
   getPassOptions() {

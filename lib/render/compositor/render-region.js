@@ -19,7 +19,7 @@ import {SurfaceTarget} from './render-targets';
 const MAX_PADDING_PX = 512;
 
 /** Returns the distance in device pixels over which the filters of a spread read their backdrop. */
-export function getFilterPadding(context, spread, matrix) {
+function getFilterPadding(context, spread, matrix) {
   return Math.ceil(
     context.scene.getFilterMargin(spread) * getMatrixScale(matrix),
   );

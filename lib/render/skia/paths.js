@@ -17,7 +17,7 @@ export function buildSkiaPath(Skia, fillRule, addCommands) {
   return path;
 }
 
-export function addSubpath(builder, subpath) {
+function addSubpath(builder, subpath) {
   if (subpath.nodes.length === 0) return;
   builder.moveTo(subpath.nodes[0].x, subpath.nodes[0].y);
   forEachSegment(subpath, (start, end) => {

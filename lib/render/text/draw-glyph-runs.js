@@ -36,7 +36,7 @@ function createSkiaFontCache({Skia}) {
 }
 
 /** Returns the context's Skia font for a Font, set to `fontSize`, or null if Skia cannot read it. */
-export function getSkiaFont(context, font, fontSize) {
+function getSkiaFont(context, font, fontSize) {
   const skiaFont = context.getResource(createSkiaFontCache).getSkiaFont(font);
   skiaFont?.setSize(fontSize);
   return skiaFont;

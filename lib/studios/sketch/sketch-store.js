@@ -8,7 +8,7 @@ import {createPersistentStore, useApp} from '../../stores';
 export const BRUSH_SIZE_RANGE = {min: 1, max: 500, exponent: 3};
 
 /** An app resource with the settings of the Sketch tools. */
-export function createSketchStore({services}) {
+function createSketchStore({services}) {
   return createPersistentStore(services.keyValueStore, 'sketch', {
     brushId: 'ink',
     /** By id: custom brushes, and built-in ones that the user changed. */
