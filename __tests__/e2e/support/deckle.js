@@ -153,11 +153,17 @@ export class DecklePage {
     await this.selectTab(formatLabel);
     await configure?.();
     await this.pressButton('Export');
+    const bytes = await this.saveExportedFile();
+    await this.pressButton('Back');
+    return bytes;
+  }
+
+  /** Saves a finished export, and returns its bytes. */
+  async saveExportedFile() {
     const [download] = await Promise.all([
       this.page.waitForEvent('download'),
       this.pressButton('Save'),
     ]);
-    await this.pressButton('Back');
     return readFile(await download.path());
   }
 }

@@ -59,7 +59,7 @@ function createEmptyDocument({width, height, colorMode, imageResources}) {
 
 /** Returns what the report says about the file as a whole. */
 function listFileMessages({
-  psd: {bitsPerChannel, colorMode, imageResources},
+  psd: {bitsPerChannel, colorMode, imageResources, hasShapeBurst},
   profileBytes,
 }) {
   const {alphaIdentifiers, savedPaths, layerComps} = imageResources;
@@ -74,6 +74,7 @@ function listFileMessages({
     alphaIdentifiers?.some((id) => id !== 0) && MESSAGES.extraChannels,
     savedPaths?.length > 0 && MESSAGES.savedPaths,
     layerComps?.list.length > 0 && MESSAGES.layerComps,
+    hasShapeBurst && MESSAGES.shapeBurst,
   ].filter(Boolean);
 }
 

@@ -27,6 +27,7 @@ export const MESSAGES = {
     'Blend modes and adjustments work on RGB colors here, so they can look different from this file’s color mode.',
   rasterizedFill: (label) => `A layer with ${label} was converted to pixels.`,
   approximateNoise: 'A noise gradient was replaced by its average color.',
+  shapeBurst: 'A stroke with a shape burst gradient now has a linear one.',
   missingPattern: 'A pattern is not stored in the file, so it was left out.',
 
   rasterizedEffect: (label) =>

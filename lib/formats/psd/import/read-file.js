@@ -12,6 +12,7 @@ import {
   UserError,
   createDataView,
   createTimeSlicer,
+  hasSignature,
 } from '../../../runtime';
 import {COLOR_MODES, HEADER_BYTE_SIZE, HEADER_OFFSETS} from '../records';
 import {assertChannelComplete} from './channels';
@@ -25,7 +26,14 @@ import {
 const CHUNK_BYTE_SIZE = 4 * 1024 ** 2;
 // For the layer tree, patterns and color tables.
 const STRUCTURE_BYTE_SIZE = 64 * 1024 ** 2;
-const MAX_PATTERN_BYTE_SIZE = 256 * 1024 ** 2;
+const PARSER_OPTIONS = {
+  useRawData: true,
+  skipThumbnail: true,
+  skipLinkedFilesData: true,
+  // Only patterns are decoded while parsing.
+  totalMemoryLimit: 256 * 1024 ** 2,
+  log() {},
+};
 // The samples of a layer, their sRGB copy, the Skia image and its PNG exist at the same time.
 const WORKING_BYTES_PER_PIXEL = 16;
 const MODES_UNKNOWN_TO_PARSER = [
@@ -56,19 +64,43 @@ async function readBytes({reader, signal}, onProgress) {
   return bytes;
 }
 
+/** ag-psd reads the name of a gradient style only up to a period, so the new one has the same length. */
+function replaceShapeBursts(bytes) {
+  const [oldName, newName] = ['shapeburst', 'Lnr ......'].map(
+    (name) => `GrdT\0\0\0\n${name}`,
+  );
+  const firstByte = oldName.charCodeAt(0);
+  for (
+    let offset = bytes.indexOf(firstByte);
+    offset >= 0;
+    offset = bytes.indexOf(firstByte, offset + 1)
+  ) {
+    if (
+      bytes[offset + 1] === oldName.charCodeAt(1) &&
+      hasSignature(bytes, oldName, offset)
+    )
+      bytes.set(new TextEncoder().encode(newName), offset);
+  }
+}
+
+/** ag-psd rejects a whole file for one stroke with a shape burst gradient, which is then read as linear. */
+function parseRecords(bytes) {
+  try {
+    return readPsd(bytes, PARSER_OPTIONS);
+  } catch (error) {
+    if (!error.message.includes('GrdT.shapeburst')) throw error;
+    replaceShapeBursts(bytes);
+    return {...readPsd(bytes, PARSER_OPTIONS), hasShapeBurst: true};
+  }
+}
+
 /** ag-psd refuses some color modes, although it reads the structure of all in the same way. */
 function parseStructure(bytes) {
   const view = createDataView(bytes);
   const colorMode = view.getUint16(HEADER_OFFSETS.colorMode);
   if (MODES_UNKNOWN_TO_PARSER.includes(colorMode))
     view.setUint16(HEADER_OFFSETS.colorMode, COLOR_MODES.rgb);
-  const psd = readPsd(bytes, {
-    useRawData: true,
-    skipThumbnail: true,
-    skipLinkedFilesData: true,
-    totalMemoryLimit: MAX_PATTERN_BYTE_SIZE,
-  });
-  return {children: [], imageResources: {}, ...psd, colorMode};
+  return {children: [], imageResources: {}, ...parseRecords(bytes), colorMode};
 }
 
 function listRecords({children = []}, depth = 0) {
