@@ -305,6 +305,17 @@ describe('images', () => {
       BLACK,
     ],
     [
+      'CCITT rows that refer to runs of length 0',
+      [
+        formatStream(
+          `${BILEVEL_IMAGE} /Height 3 /Filter [/ASCIIHexDecode /CCITTFaxDecode] /DecodeParms [null <</K -1 /Columns 8>>]`,
+          '26a1b9b63e002002',
+        ),
+      ],
+      WHITE,
+      BLACK,
+    ],
+    [
       'JBIG2 coding',
       [
         formatStream(

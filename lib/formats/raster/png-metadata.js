@@ -85,7 +85,7 @@ export function updateChunkChecksum(chunk) {
   );
 }
 
-function createChunk(type, data) {
+export function createPngChunk(type, data) {
   const chunk = new Uint8Array(data.length + CHUNK_OVERHEAD);
   createDataView(chunk).setUint32(0, data.length);
   chunk.set(new TextEncoder().encode(type), 4);
@@ -103,14 +103,14 @@ export function writePngMetadata(bytes, {dpi, profileBytes}) {
   view.setUint8(8, 1);
   return [
     bytes.subarray(0, HEADER_END_OFFSET),
-    createChunk(
+    createPngChunk(
       'iCCP',
       concatenateBytes([
         new TextEncoder().encode('Profile\0\0'),
         zlibSync(profileBytes),
       ]),
     ),
-    createChunk('pHYs', density),
+    createPngChunk('pHYs', density),
     bytes.subarray(
       readPngChunks(bytes).find(({type}) => type === 'IDAT').offset,
     ),

@@ -137,10 +137,11 @@ export function enlargePixels(image, factor) {
   const output = new Uint8Array(rowLength * height * factor);
   for (let y = 0; y < height; y += 1) {
     const rowStart = y * factor * rowLength;
-    for (let index = 0; index < rowLength; index += 1) {
-      const x = Math.floor(index / (factor * channelCount));
-      output[rowStart + index] =
-        samples[(y * width + x) * channelCount + (index % channelCount)];
+    for (let x = 0; x < width; x += 1) {
+      const start = (y * width + x) * channelCount;
+      const pixel = samples.subarray(start, start + channelCount);
+      for (let copy = 0; copy < factor; copy += 1)
+        output.set(pixel, rowStart + (x * factor + copy) * channelCount);
     }
     for (let copy = 1; copy < factor; copy += 1)
       output.copyWithin(

@@ -1,6 +1,6 @@
 import {createImageLayer} from '../../../../document';
 import {createBounds, multiplyMatrices} from '../../../../geometry';
-import {prepareImageAsset} from '../../../../render';
+import {needsStoredPyramid, prepareImageAsset} from '../../../../render';
 import {
   areArraysEqual,
   concatenateBytes,
@@ -18,6 +18,8 @@ import {attachMask, createLayerNode} from '../../../shared/layer-nodes';
 import {storeSampledImage} from '../../../shared/sampled-image';
 import {REPORT_MESSAGES} from '../messages';
 import {enlargePixels} from './convert-samples';
+import {decodeRaster} from './decode-samples';
+import {writePalettePng} from './palette-png';
 import {
   getSampleCoding,
   readEncodedImage,
@@ -129,7 +131,43 @@ function getEnlargementFactor({stream, layout: {width, height}}, matrix, dpi) {
   );
 }
 
+/** Returns whether an image has at most 16 gray or RGB colors, as a scanned page does. */
+function hasSmallPalette({stream, layout: {bitDepth, space}, imageFilter}) {
+  const colorSpace = space?.isIndexed ? space.base : space;
+  return (
+    bitDepth < 8 &&
+    space?.initialComponents.length === 1 &&
+    ['gray', 'rgb'].includes(colorSpace.sampleSpace) &&
+    !['DCTDecode', 'JPXDecode'].includes(imageFilter?.name) &&
+    !stream.getNumbers('Mask')
+  );
+}
+
+function* storePaletteImage(importer, encodedImage) {
+  const {services, assetStore, signal} = importer;
+  const raster = yield* decodeRaster(encodedImage, encodedImage.layout);
+  const bytes = yield* writePalettePng(
+    raster,
+    getSampleCoding(encodedImage, raster),
+  );
+  async function writeAsset() {
+    const asset = await assetStore.writeBytes(bytes, {
+      format: 'png',
+      width: raster.width,
+      height: raster.height,
+    });
+    if (needsStoredPyramid(asset))
+      await prepareImageAsset({...services, assetStore}, asset, {signal});
+    return {asset, assets: [asset]};
+  }
+  return yield* importer.writeAssets(waitForResult(writeAsset()));
+}
+
 function* storeSamples(importer, encodedImage, {mask, matrix}) {
+  const isCoarse =
+    getEnlargementFactor(encodedImage, matrix, importer.document.dpi) > 1;
+  if (!mask && !isCoarse && hasSmallPalette(encodedImage))
+    return yield* storePaletteImage(importer, encodedImage);
   const image = yield* readSampledImage(importer, encodedImage, mask);
   const factor = getEnlargementFactor(
     {...encodedImage, layout: image},
