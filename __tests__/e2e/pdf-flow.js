@@ -2,7 +2,9 @@ import {
   HELVETICA_RESOURCES,
   createPdf,
   encryptPdf,
+  formatType1Font,
 } from '../../dev/fixtures/pdf';
+import {getStoryText} from '../../lib/document';
 import {expect, test} from './support/deckle';
 
 const PDF_BYTES = createPdf({
@@ -54,4 +56,31 @@ test('placing a PDF asks which page to place', async ({deckle, page}) => {
   await deckle.pressButton('Continue');
 
   await pollLayerNames(deckle).toContain('Three');
+});
+
+test('typing in imported text names a character that its font lacks', async ({
+  deckle,
+  page,
+}) => {
+  const bytes = createPdf({
+    content: 'BT /F 20 Tf 3 28 Td [(AA) -300 (A)] TJ ET',
+    resources:
+      '/Font <</F <</Subtype /Type1 /FirstChar 65 /Widths [1000] /FontDescriptor <</FontFile 1 0 R>>>>>>',
+    objects: [formatType1Font()],
+  });
+  await deckle.importFile(describeFile(bytes));
+  await deckle.selectTab('Layout');
+  await deckle.pressButton('Text');
+
+  await deckle.pointer.dragFinger(await deckle.getCanvasPoint());
+  await page.getByLabel('Story text').pressSequentially('z');
+
+  await expect(page.getByText('The font from the file has no z')).toBeVisible();
+  await expect
+    .poll(async () =>
+      [...(await deckle.readStoredDocument()).stories.values()].map(
+        getStoryText,
+      ),
+    )
+    .toEqual([expect.stringMatching(/^(?=.*z)[Az ]{5}$/)]);
 });

@@ -1,5 +1,5 @@
 export * from './autoflow';
-export {getEmbeddingLevels, mirrorText, sortVisually} from './bidi';
+export {getEmbeddingLevels, sortVisually} from './bidi';
 export * from './caret';
 export * from './fonts/font-faces';
 export * from './fonts/font-files';

@@ -4,6 +4,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {ErrorNotice, useIsTablet} from '../../components';
 import {useEditor, useEditorState} from '../editor-context';
 import {toBufferSelection} from './input-buffer';
+import SubsetFontNotice from './SubsetFontNotice';
 import {useTextSessionState} from './text-hooks';
 import {getTextSession} from './text-session';
 
@@ -61,15 +62,16 @@ function StoryInput({session, buffer, range}) {
 /** Connects the keyboard to the edited story, through an invisible TextInput. The canvas draws the caret. */
 export default function TextInputOverlay() {
   const session = getTextSession(useEditor());
-  const [buffer, range, isCaretOverset] = useTextSessionState((state) => [
-    state.buffer,
-    state.range,
-    state.isCaretOverset,
-  ]);
+  const [buffer, range, isCaretOverset, frameId] = useTextSessionState(
+    (state) => [state.buffer, state.range, state.isCaretOverset, state.frameId],
+  );
+  const assets = useEditorState(({document}) => document.assets);
   if (!buffer) return null;
+  const hasSubsetFont = [...assets.values()].some(({isSubset}) => isSubset);
   return (
     <View style={styles.overlay} onLayout={() => session.revealCaret()}>
       <StoryInput session={session} buffer={buffer} range={range} />
+      {hasSubsetFont && <SubsetFontNotice key={frameId} frameId={frameId} />}
       {isCaretOverset && (
         <ErrorNotice message="This text does not fit. Enlarge the frame, or link it to another." />
       )}

@@ -73,9 +73,14 @@ function getBounds(layer, context) {
 
 function getFrame(layer, context) {
   const {sizing, fallbackAssetId} = layer.params;
-  return fallbackAssetId && sizing === 'auto'
-    ? getFallbackBounds(layer, context)
-    : getTextLayouts(context).getFrameBox(layer);
+  if (fallbackAssetId && sizing === 'auto')
+    return getFallbackBounds(layer, context);
+  const importedRuns = layer.payload?.importedGlyphRuns;
+  // Imported glyphs are shown, and must be hit, before the fonts of their story have loaded.
+  return (
+    getTextLayouts(context).getFrameBox(layer) ??
+    (importedRuns ? getImportedRunsBounds(importedRuns) : null)
+  );
 }
 
 /** A task that returns the cached picture of a frame, or null if the frame was deleted meanwhile. */

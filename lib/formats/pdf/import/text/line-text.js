@@ -1,4 +1,4 @@
-import {getEmbeddingLevels, mirrorText, sortVisually} from '../../../../text';
+import {getEmbeddingLevels, sortVisually} from '../../../../text';
 
 /**
  * The text of a TextLine in reading order. `start` and `end` exclude outer spaces. `tracking` is in
@@ -67,7 +67,6 @@ function sortLogically(spans) {
     return {
       ...span,
       level,
-      text: level % 2 === 1 ? mirrorText(span.text) : span.text,
     };
   });
   return {spans: sortVisually(leveledSpans), isRtl};
