@@ -84,13 +84,14 @@ test('follows the report to a text layer, edits it and sends a layered PSD back'
   await deckle.chooseMenuItem('More', 'Import report');
   await expect(page.getByText('The font “Futura PT” is missing')).toBeVisible();
   await deckle.pressButton('Title');
+  await deckle.pressButton('Layers');
   await deckle.chooseMenuItem('Layer actions', 'Edit text');
   await expect(page.getByLabel('Story text')).toBeFocused();
   await page.keyboard.insertText('s');
   await deckle.pressButton('Finish typing');
 
   await deckle.selectTab('Photo');
-  await deckle.pressButton('Adjust');
+  await deckle.pressButton('Adjustments');
   await deckle.pressButton('Vignette');
   await deckle.chooseMenuItem('More', 'Export');
   await deckle.selectTab('PSD');

@@ -75,7 +75,7 @@ it.each([
     [64, 64, 64],
     [128, 64, 64],
   ],
-  ['colorBalance', {midtones: {cyanRed: 100}}, [64, 64, 64], [109, 45, 45]],
+  ['colorBalance', {midtones: {cyanRed: 100}}, [64, 64, 64], [96, 36, 36]],
   ['blackAndWhite', {}, BROWN, [120, 120, 120]],
   ['blackAndWhite', {blues: 100}, [0, 0, 200], [200, 200, 200]],
   [

@@ -100,7 +100,8 @@ export const BLEND_MODES = {
     label: 'Pin Light',
     formula: 'max(min(b, 2.0 * s), 2.0 * s - 1.0)',
   },
-  hardMix: {label: 'Hard Mix', formula: 'step(0.999, b + s)'},
+  // Where the sum is exactly 1, the backdrop decides.
+  hardMix: {label: 'Hard Mix', formula: 'step(1.0, b + s + 0.002 * (b - 0.5))'},
   difference: {
     label: 'Difference',
     skiaMode: BlendMode.Difference,

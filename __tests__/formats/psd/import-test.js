@@ -4,6 +4,7 @@ import {
   createRectanglePath,
   createSampleRecords,
 } from '../../../dev/fixtures/psd';
+import {writeLinkProfile} from '../../../lib/color';
 import {
   LINE_BREAK,
   getFrameStory,
@@ -351,12 +352,13 @@ describe('text', () => {
 });
 
 describe('adjustments', () => {
-  const swappingCube = [
-    'LUT_3D_SIZE 2',
-    ...[0, 1, 2, 3, 4, 5, 6, 7].map(
-      (index) => `${index >> 2} ${(index >> 1) & 1} ${index & 1}`,
+  const swappingProfile = writeLinkProfile({
+    description: 'Swap red and blue',
+    gridSize: 2,
+    table: [0, 1, 2, 3, 4, 5, 6, 7].flatMap((index) =>
+      [1, 2, 4].map((bit) => (index & bit ? 255 : 0)),
     ),
-  ];
+  });
 
   it.each([
     [
@@ -390,14 +392,13 @@ describe('adjustments', () => {
     ],
     [
       'photo filter',
-      {color: RED, density: 1, preserveLuminosity: false},
-      [200, 0, 0],
+      {color: {r: 0, g: 0, b: 0}, density: 0.5, preserveLuminosity: false},
+      [146, 71, 34],
     ],
     [
       'color lookup',
       {
-        lutFormat: 'cube',
-        lut3DFileData: Buffer.from(swappingCube.join('\r\n')),
+        profile: swappingProfile,
       },
       [50, 100, 200],
     ],
@@ -410,5 +411,16 @@ describe('adjustments', () => {
     expect((await render()).getPixel(5, 5)).toEqual(
       matchLevels([...expectedColor, 255]),
     );
+  });
+
+  it('applies an adjustment that is clipped to another', async () => {
+    const adjustment = {type: 'invert'};
+    const {render} = await importRecords([
+      createPixelRecord(),
+      {adjustment},
+      {adjustment, clipping: true},
+    ]);
+
+    expect((await render()).getPixel(5, 5)).toEqual([0, 0, 0, 255]);
   });
 });

@@ -1,4 +1,4 @@
-import {CorruptFileError, createRange} from '../../runtime';
+import {CorruptFileError, createDataView, createRange} from '../../runtime';
 import {
   D50_WHITE,
   SRGB_TO_XYZ,
@@ -62,6 +62,22 @@ function createGrayProfile(decodeCurve, encodeCurve) {
   };
 }
 
+function encodeLab(lab, labScale) {
+  return [
+    lab[0] / 100 / labScale,
+    (lab[1] + 128) / 255 / labScale,
+    (lab[2] + 128) / 255 / labScale,
+  ];
+}
+
+function decodeLab(values, labScale) {
+  return [
+    values[0] * labScale * 100,
+    values[1] * labScale * 255 - 128,
+    values[2] * labScale * 255 - 128,
+  ];
+}
+
 function createTableProfile(view, space, tagOffsets) {
   const isLab = readSignature(view, 20) === 'Lab ';
   const readTables = (prefix) =>
@@ -79,11 +95,7 @@ function createTableProfile(view, space, tagOffsets) {
       const {evaluate, labScale} = inputTables[TABLE_INDEXES[intent]];
       const values = evaluate(components);
       return isLab
-        ? convertLabToXyz([
-            values[0] * labScale * 100,
-            values[1] * labScale * 255 - 128,
-            values[2] * labScale * 255 - 128,
-          ])
+        ? convertLabToXyz(decodeLab(values, labScale))
         : values.map((value) => value * XYZ_ENCODING_SCALE);
     },
     convertFromXyz(xyz, intent) {
@@ -91,12 +103,7 @@ function createTableProfile(view, space, tagOffsets) {
       if (!isLab) {
         return evaluate(xyz.map((value) => value / XYZ_ENCODING_SCALE));
       }
-      const lab = convertXyzToLab(xyz);
-      return evaluate([
-        lab[0] / 100 / labScale,
-        (lab[1] + 128) / 255 / labScale,
-        (lab[2] + 128) / 255 / labScale,
-      ]);
+      return evaluate(encodeLab(convertXyzToLab(xyz), labScale));
     },
   };
 }
@@ -196,3 +203,19 @@ export const LAB_PROFILE = {
   convertToXyz: convertLabToXyz,
   convertFromXyz: convertXyzToLab,
 };
+
+/** Returns the function from sRGB to sRGB of an RGB device link or an abstract Lab profile, or null for another kind. */
+export function parseLinkProfile(bytes) {
+  const view = createDataView(bytes);
+  const tableOffset = readTagOffsets(view).get('A2B0');
+  const spaces = readSignature(view, 16) + readSignature(view, 20);
+  if (!tableOffset || !['RGB RGB ', 'Lab Lab '].includes(spaces)) return null;
+  const {evaluate, labScale} = readLookupTable(view, tableOffset);
+  if (spaces === 'RGB RGB ') return evaluate;
+  return (rgb) => {
+    const lab = convertXyzToLab(SRGB_PROFILE.convertToXyz(rgb));
+    return SRGB_PROFILE.convertFromXyz(
+      convertLabToXyz(decodeLab(evaluate(encodeLab(lab, labScale)), labScale)),
+    );
+  };
+}

@@ -1,3 +1,4 @@
+import {concatenateBytes, createRange} from '../../runtime';
 import {D50_WHITE, SRGB_TO_XYZ} from '../color-spaces';
 
 const HEADER_BYTE_SIZE = 128;
@@ -36,14 +37,32 @@ function encodeTextTag(text) {
   ]);
 }
 
-function encodeHeader(byteSize, spaceSignature) {
+function encodeHeader(byteSize, signatures) {
   const header = new Uint8Array(HEADER_BYTE_SIZE);
   header.set(encodeIntegers(byteSize, 0, 0x04000000));
-  header.set(encodeSignature(`mntr${spaceSignature}XYZ `), 12);
+  header.set(encodeSignature(signatures), 12);
   header.set(encodeIntegers((2026 << 16) | 1, 1 << 16), 24);
   header.set(encodeSignature('acsp'), 36);
   header.set(encodeFixedNumbers(D50_WHITE), 68);
   return header;
+}
+
+/** `signatures` holds the profile class, its color space and its connection space. A tag is `[name, bytes]`. */
+function encodeProfile(signatures, tags) {
+  let offset = HEADER_BYTE_SIZE + 4 + 12 * tags.length;
+  const tagTable = tags.flatMap(([name, bytes]) => {
+    offset += bytes.length;
+    return [
+      ...encodeSignature(name),
+      ...encodeIntegers(offset - bytes.length, bytes.length),
+    ];
+  });
+  return concatenateBytes([
+    encodeHeader(offset, signatures),
+    encodeIntegers(tags.length),
+    tagTable,
+    ...tags.map(([, bytes]) => bytes),
+  ]);
 }
 
 /**
@@ -72,19 +91,30 @@ export function writeDisplayProfile({description, matrix, curve = SRGB_CURVE}) {
         ])
       : [['kTRC', curveTag]]),
   ];
-  let offset = HEADER_BYTE_SIZE + 4 + 12 * tags.length;
-  const tagTable = tags.flatMap(([name, bytes]) => {
-    offset += bytes.length;
-    return [
-      ...encodeSignature(name),
-      ...encodeIntegers(offset - bytes.length, bytes.length),
-    ];
-  });
-  return Uint8Array.from([
-    ...encodeHeader(offset, matrix ? 'RGB ' : 'GRAY'),
-    ...encodeIntegers(tags.length),
-    ...tagTable,
-    ...tags.flatMap(([, bytes]) => bytes),
+  return encodeProfile(`mntr${matrix ? 'RGB ' : 'GRAY'}XYZ `, tags);
+}
+
+/** Returns the bytes of a device link from RGB to RGB. `table` has the RGB bytes of each grid node, with blue changing fastest. */
+export function writeLinkProfile({description, gridSize, table}) {
+  const linearCurves = createRange(0, 3 * 256).map((index) => index % 256);
+  const identityMatrix = encodeFixedNumbers([1, 0, 0, 0, 1, 0, 0, 0, 1]);
+  return encodeProfile('linkRGB RGB ', [
+    ['desc', encodeTextTag(description)],
+    ['cprt', encodeTextTag('')],
+    ['pseq', encodeTag('pseq', encodeIntegers(0))],
+    [
+      'A2B0',
+      encodeTag(
+        'mft1',
+        concatenateBytes([
+          [3, 3, gridSize, 0],
+          identityMatrix,
+          linearCurves,
+          table,
+          linearCurves,
+        ]),
+      ),
+    ],
   ]);
 }
 

@@ -11,6 +11,31 @@ const AXES = {
   yellowBlue: 'Yellow to blue',
 };
 
+/** Returns the shifts of red, green and blue in each range. To preserve luminosity, only their differences count. */
+function getShifts(values) {
+  const [midtones, shadows, highlights] = Object.keys(GROUPS).map((group) =>
+    Object.keys(AXES).map((axis) => values[group][axis]),
+  );
+  if (!values.preservesLuminosity)
+    return {
+      shadows,
+      highlights,
+      midtones: midtones.map(
+        (shift, index) => shift + (shadows[index] + highlights[index]) / 2,
+      ),
+    };
+  const subtractShift = (shifts, origin) =>
+    shifts.map((shift) => shift - origin);
+  return {
+    shadows: subtractShift(shadows, Math.max(...shadows)),
+    highlights: subtractShift(highlights, Math.min(...highlights)),
+    midtones: subtractShift(
+      midtones,
+      (Math.max(...midtones) + Math.min(...midtones)) / 2,
+    ),
+  };
+}
+
 export const colorBalance = {
   label: 'Color balance',
   icon: 'scale-balance',
@@ -29,18 +54,13 @@ export const colorBalance = {
 uniform float3 black;
 uniform float3 white;
 uniform float3 exponent;
-uniform float preservesLuminosity;
-float3 adjustColor(float3 color) {
-  float3 c = pow(saturate((color - black) / (white - black)), exponent);
-  return mix(c, setLuminosity(c, getLuminosity(color)), preservesLuminosity);
-}`,
-  getUniforms: ({shadows, midtones, highlights, preservesLuminosity}) => [
-    ...[
-      (axis) => Math.max(0, -shadows[axis]) / 255,
-      (axis) => 1 - Math.max(0, highlights[axis]) / 255,
-      (axis) =>
-        2 ** (-(shadows[axis] + 2 * midtones[axis] + highlights[axis]) / 200),
-    ].flatMap((getValue) => Object.keys(AXES).map(getValue)),
-    Number(preservesLuminosity),
-  ],
+float3 adjustColor(float3 color) { return pow(saturate((color - black) / (white - black)), exponent); }`,
+  getUniforms(values) {
+    const {shadows, midtones, highlights} = getShifts(values);
+    return [
+      ...shadows.map((shift) => Math.max(0, -shift) / 255),
+      ...highlights.map((shift) => 1 - Math.max(0, shift) / 255),
+      ...midtones.map((shift) => 2 ** (-shift / 100)),
+    ];
+  },
 };

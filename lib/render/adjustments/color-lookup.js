@@ -1,6 +1,6 @@
 const GRID_SIZE = 32;
 
-/** `values.table` holds the RGB bytes of each node of the grid. Red changes fastest, and blue slowest. */
+/** `values.table` holds the RGB bytes of each node of the grid. Blue changes fastest, and red slowest. */
 export const colorLookup = {
   label: 'Color lookup',
   icon: 'table',
@@ -10,7 +10,7 @@ export const colorLookup = {
   createTable:
     ({table}) =>
     (color) => {
-      const index = color.reduceRight(
+      const index = color.reduce(
         (sum, value) => sum * GRID_SIZE + Math.round(value * (GRID_SIZE - 1)),
         0,
       );

@@ -1,6 +1,13 @@
-import {parseColor} from '../../color';
+import {
+  D50_WHITE,
+  SRGB_TO_XYZ,
+  SRGB_PROFILE,
+  invertMatrix3,
+  parseColor,
+} from '../../color';
+import {interpolateNumber} from '../../geometry';
 import {createParameter} from './parameters';
-import {SRGB_SOURCE} from './srgb-source';
+import {SRGB_SOURCE, formatMatrix} from './srgb-source';
 
 export const photoFilter = {
   label: 'Photo filter',
@@ -20,17 +27,20 @@ export const photoFilter = {
       defaultValue: true,
     }),
   ],
+  // As in Photoshop, the filter multiplies XYZ.
   source: `${SRGB_SOURCE}
-uniform float3 filterColor;
-uniform float density;
+uniform float3 transmittance;
 uniform float preservesLuminosity;
 float3 adjustColor(float3 color) {
-  float3 c = encodeSrgb(decodeSrgb(color) * mix(float3(1), decodeSrgb(filterColor), density));
+  float3 xyz = decodeSrgb(color) * ${formatMatrix(SRGB_TO_XYZ)};
+  float3 c = encodeSrgb((xyz * transmittance) * ${formatMatrix(invertMatrix3(SRGB_TO_XYZ))});
   return mix(c, setLuminosity(c, getLuminosity(color)), preservesLuminosity);
 }`,
   getUniforms: ({color, density, preservesLuminosity}, {context}) => [
-    ...context.getDisplayColor(color).components,
-    density / 100,
+    ...SRGB_PROFILE.convertToXyz(context.getDisplayColor(color).components).map(
+      (value, index) =>
+        interpolateNumber(1, value / D50_WHITE[index], density / 100),
+    ),
     Number(preservesLuminosity),
   ],
 };

@@ -7,3 +7,8 @@ float3 encodeSrgb(float3 linearColor) {
   float3 c = saturate(linearColor);
   return mix(c * 12.92, 1.055 * pow(c, float3(1.0 / 2.4)) - 0.055, step(0.0031308, c));
 }`;
+
+/** SkSL matrices are column-major, so `vector * matrix` applies a row-major one. */
+export function formatMatrix(matrix) {
+  return `float3x3(${matrix.map((value) => value.toFixed(7)).join(', ')})`;
+}

@@ -6,17 +6,12 @@ import {
   LAB_PROFILE,
   invertMatrix3,
 } from '../../color';
-import {SRGB_SOURCE} from '../adjustments/srgb-source';
+import {SRGB_SOURCE, formatMatrix} from '../adjustments/srgb-source';
 import {bakeTable} from './baked-table';
 import {mapPixels} from './map-pixels';
 
 const GRID_SIZES = {rgb: 17, cmyk: 12, lab: 2};
 
-function formatMatrix(matrix) {
-  return `float3x3(${matrix.map((value) => value.toFixed(7)).join(', ')})`;
-}
-
-// SkSL matrices are column-major, so `vector * matrix` applies a row-major one.
 const LAB_SOURCE = `${SRGB_SOURCE}
   float3 convertXyzToSrgb(float3 xyz) {
     return encodeSrgb(xyz * ${formatMatrix(invertMatrix3(SRGB_TO_XYZ))});

@@ -1,6 +1,5 @@
-import {decodeSrgb, encodeSrgb} from '../../../color';
+import {decodeSrgb, encodeSrgb, writeLinkProfile} from '../../../color';
 import {ADJUSTMENTS, CHANNEL_GROUPS, COLOR_RANGES} from '../../../render';
-import {createRange} from '../../../runtime';
 import {writeColor, writeGradientStops} from './write-paints';
 
 // These have settings for red, green and blue, or Photoshop offers them only in RGB.
@@ -41,17 +40,6 @@ function writeGainCurve(gain) {
       x,
       y: encodeSrgb(gain * decodeSrgb(x)),
     })),
-  );
-}
-
-function formatCubeFile(table) {
-  const rows = createRange(0, table.length / 3).map((index) =>
-    Array.from(table.subarray(3 * index, 3 * index + 3), (level) =>
-      (level / 255).toFixed(4),
-    ).join(' '),
-  );
-  return [`LUT_3D_SIZE ${ADJUSTMENTS.colorLookup.gridSize}`, ...rows, ''].join(
-    '\n',
   );
 }
 
@@ -163,14 +151,14 @@ const ADJUSTMENT_WRITERS = {
   }),
   colorLookup: ({table}) => ({
     type: 'color lookup',
-    lookupType: '3dlut',
-    name: 'Custom.cube',
+    lookupType: 'deviceLinkProfile',
+    name: ADJUSTMENTS.colorLookup.label,
     dither: false,
-    lutFormat: 'cube',
-    dataOrder: 'rgb',
-    tableOrder: 'bgr',
-    lut3DFileName: 'Custom.cube',
-    lut3DFileData: new TextEncoder().encode(formatCubeFile(table)),
+    profile: writeLinkProfile({
+      description: ADJUSTMENTS.colorLookup.label,
+      gridSize: ADJUSTMENTS.colorLookup.gridSize,
+      table,
+    }),
   }),
   invert: () => ({type: 'invert'}),
   posterize: ({levelCount}) => ({type: 'posterize', levels: levelCount}),

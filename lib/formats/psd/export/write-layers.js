@@ -49,6 +49,18 @@ function* writeBlurredContent(exporter, item) {
   };
 }
 
+/** Effects and clipped layers isolate a pass-through group in Deckle, and a reduced fill does so in Photoshop. */
+function writeGroupBlending(context, layer) {
+  if (isPassThroughGroup(context, layer))
+    return {opacity: layer.opacity * layer.fillOpacity, fillOpacity: 1};
+  const hasBlendingChildren = context.scene
+    .getStackIndex()
+    .readerAncestorIds.has(layer.id);
+  return layer.blendMode === 'passThrough' && hasBlendingChildren
+    ? {blendMode: 'normal'}
+    : {};
+}
+
 function* writeGroupContent(exporter, item, backdropItems) {
   const {context} = exporter;
   const {artboard, backgroundId} = writeArtboard(exporter, item) ?? {};
@@ -63,7 +75,12 @@ function* writeGroupContent(exporter, item, backdropItems) {
     ...backgroundItems,
   ]);
   return {
-    fields: {children, artboard, opened: true},
+    fields: {
+      children,
+      artboard,
+      opened: true,
+      ...writeGroupBlending(context, item.layer),
+    },
     includesMasks: Boolean(artboard),
   };
 }

@@ -81,6 +81,7 @@ function listFileMessages({
 async function createConversion(request, {psd, recordCount, pixelCount}) {
   const {services, assetStore, signal, options, onProgress} = request;
   const document = createEmptyDocument(psd);
+  const space = getColorSpace(psd);
   const profileBytes = getProfileBytes(psd);
   const pressProfile =
     (await adoptPressProfile(request, document, profileBytes)) ??
@@ -105,7 +106,11 @@ async function createConversion(request, {psd, recordCount, pixelCount}) {
     psd,
     document,
     pageBounds: createBounds(0, 0, psd.width, psd.height),
-    space: getColorSpace(psd),
+    space,
+    blendsInSrgb:
+      ['rgb', 'gray'].includes(space) &&
+      psd.bitsPerChannel < 32 &&
+      !findSourceProfile(profileBytes, space),
     profileBytes,
     colorTransforms: createColorTransforms(pressProfile, document),
     readColor: createColorReader(profileBytes),

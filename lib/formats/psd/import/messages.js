@@ -24,7 +24,11 @@ export const MESSAGES = {
     'A smart object became an image, with any smart filters applied.',
   blendingOption: (label) => `The blending option “${label}” was left out.`,
   blendingSpace:
-    'Blend modes and adjustments work on RGB colors here, so they can look different from this file’s color mode.',
+    'Blend modes and adjustments work on sRGB colors here, so they can look different than in this file’s own color space.',
+  fillBlending:
+    'With this blend mode, a reduced fill looks different than in Photoshop.',
+  clippedToAdjustment:
+    'A layer was clipped to an adjustment, and is no longer limited by that adjustment’s mask and opacity.',
   rasterizedFill: (label) => `A layer with ${label} was converted to pixels.`,
   approximateNoise: 'A noise gradient was replaced by its average color.',
   shapeBurst: 'A stroke with a shape burst gradient now has a linear one.',
@@ -33,6 +37,8 @@ export const MESSAGES = {
   rasterizedEffect: (label) =>
     `The ${label} effect became a separate pixel layer. It does not follow changes to its layer.`,
   effectDetails: 'The contour, texture or noise of an effect was left out.',
+  translucentOutline:
+    'An outline fades where the fill of its shape is see-through.',
   effectBlending:
     'An effect now blends with its own layer only, so it can look different over the layers below.',
 

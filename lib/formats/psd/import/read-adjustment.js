@@ -5,7 +5,12 @@ import {createLayerNode} from '../../shared/layer-nodes';
 import {readLookupTable} from './color-lookup';
 import {readGradientStops} from './gradient-stops';
 import {MESSAGES} from './messages';
-import {readBrightnessContrast, readCurves, readLevels} from './read-tones';
+import {
+  convertLevel,
+  readBrightnessContrast,
+  readCurves,
+  readLevels,
+} from './read-tones';
 
 /** Returns `readValue(adjustment[key])` under each key of `groups` that `adjustment` has. */
 function readGroups(adjustment, groups, readValue = (value) => value) {
@@ -110,7 +115,10 @@ const ADJUSTMENT_READERS = {
   },
   invert: () => ({kind: 'invert', values: {}}),
   posterize: ({levels}) => ({kind: 'posterize', values: {levelCount: levels}}),
-  threshold: ({level}) => ({kind: 'threshold', values: {level}}),
+  threshold: ({level}, conversion) => ({
+    kind: 'threshold',
+    values: {level: Math.round(255 * convertLevel(conversion, level))},
+  }),
 };
 
 /** Resolves to the LayerNode of an adjustment layer. */

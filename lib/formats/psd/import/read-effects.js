@@ -168,6 +168,11 @@ export function readEffects(conversion, record) {
     conversion.addReportEntry(MESSAGES.effectDetails);
   if (enabledStyles.some((style) => blendsWithBackdrop(record, style)))
     conversion.addReportEntry(MESSAGES.effectBlending);
+  if (
+    enabledStyles.some(({key}) => key === 'stroke') &&
+    record.vectorFill?.opacityStops?.some(({opacity}) => opacity < 1)
+  )
+    conversion.addReportEntry(MESSAGES.translucentOutline);
   return (record.children ? enabledStyles : styles)
     .filter(hasLiveEffect)
     .map((style) => {

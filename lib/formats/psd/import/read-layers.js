@@ -26,6 +26,7 @@ import {readEffects} from './read-effects';
 import {attachPixelMask, attachVectorMask} from './read-masks';
 import {readShape} from './read-shape';
 import {readText} from './read-text';
+import {reportBlending} from './report-blending';
 import {storePixelNode} from './store-image';
 
 function readArtboardColor({readColor}, {backgroundType, color}) {
@@ -103,36 +104,11 @@ function isRecordLocked({protected: locks = {}, rawData}) {
   return Boolean(locks.all || locks.composite || (locks.position && hasAlpha));
 }
 
-function hasBlendRanges({blendingRanges}) {
-  if (!blendingRanges) return false;
-  const {
-    compositeGrayBlendSource,
-    compositeGraphBlendDestinationRange,
-    ranges,
-  } = blendingRanges;
-  return [
-    compositeGrayBlendSource,
-    compositeGraphBlendDestinationRange,
-    ...ranges.flatMap(Object.values),
-  ].some((range) => range.join() !== '0,0,255,255');
-}
-
-function reportBlending({addReportEntry, space, psd}, record) {
-  const options = {
-    'Blend If': hasBlendRanges(record),
-    Knockout: record.knockout,
-    Channels: record.channelBlendingRestrictions?.length > 0,
-  };
-  Object.keys(options)
-    .filter((label) => options[label])
-    .forEach((label) => addReportEntry(MESSAGES.blendingOption(label)));
-  const readsBackdrop =
-    record.adjustment || readBlendMode(record.blendMode) !== 'normal';
-  if (
-    readsBackdrop &&
-    (space === 'cmyk' || space === 'lab' || psd.bitsPerChannel === 32)
-  )
-    addReportEntry(MESSAGES.blendingSpace);
+/** Photoshop isolates an artboard, and a group with a reduced fill opacity. */
+function isPassThrough({children, artboard, blendMode, fillOpacity = 1}) {
+  return (
+    children && !artboard && blendMode === 'pass through' && fillOpacity === 1
+  );
 }
 
 /** A damaged descriptor gives NaN or an infinity, which could be neither drawn nor stored. */
@@ -154,8 +130,7 @@ async function readLayer(parentConversion, record) {
   };
   const node = await readContent(conversion, record);
   await attachPixelMask(conversion, record, node);
-  const passesThrough =
-    record.children && !record.artboard && record.blendMode === 'pass through';
+
   Object.assign(node.layer, {
     id,
     name: record.name?.slice(0, MAX_NAME_LENGTH) || 'Layer',
@@ -163,7 +138,9 @@ async function readLayer(parentConversion, record) {
     locked: isRecordLocked(record),
     opacity: record.opacity,
     fillOpacity: record.fillOpacity ?? 1,
-    blendMode: passesThrough ? 'passThrough' : readBlendMode(record.blendMode),
+    blendMode: isPassThrough(record)
+      ? 'passThrough'
+      : readBlendMode(record.blendMode),
     isClipped: record.clipping,
     effects: readEffects(conversion, record),
   });
@@ -172,17 +149,32 @@ async function readLayer(parentConversion, record) {
   return [node, ...(await rasterizeEffects(conversion, record, node))];
 }
 
+/** An adjustment has no shape in Deckle, so the layers that are clipped to one stand alone. */
+function releaseFromAdjustment(conversion, nodes, baseNode) {
+  nodes.forEach(({layer}) => {
+    Object.assign(layer, {
+      isClipped: false,
+      visible: layer.visible && baseNode.layer.visible,
+    });
+    conversion.addReportEntry(MESSAGES.clippedToAdjustment, layer.id);
+  });
+}
+
 /** Resolves to the LayerNodes of sibling layers, bottom to top. Only one layer is decoded at a time. */
 export async function readLayers(conversion, records) {
   const nodes = [];
+  let baseNode = null;
   // The effects of a base cover the layers that are clipped to it.
   let baseEffectNodes = [];
   for (const record of records) {
     const [node, ...effectNodes] = await readLayer(conversion, record);
     if (record.clipping) {
+      if (baseNode?.layer.type === 'adjustment')
+        releaseFromAdjustment(conversion, [node, ...effectNodes], baseNode);
       nodes.push(node, ...effectNodes);
     } else {
       nodes.push(...baseEffectNodes, node);
+      baseNode = node;
       baseEffectNodes = effectNodes;
     }
     await conversion.finishLayer();

@@ -1,10 +1,11 @@
 import {createPathLayer} from '../../../document';
-import {clampNumber} from '../../../geometry';
+import {clampNumber, containsBounds} from '../../../geometry';
 import {
   CLIP_PAINT,
   attachMask,
   createLayerNode,
 } from '../../shared/layer-nodes';
+import {createRowReader} from './channels';
 import {readOutline} from './paths';
 import {findMaskImage, findPixelMask} from './planar-images';
 import {storePixelNode} from './store-image';
@@ -38,6 +39,15 @@ export function attachVectorMask(conversion, {vectorMask, mask}, node) {
   });
 }
 
+/** Returns the level around a mask's pixels. Photoshop's feather repeats the edge of the canvas instead of reading past it. */
+function getOuterLevel({pageBounds}, record, image) {
+  return record.mask.userMaskFeather > 0 &&
+    image &&
+    containsBounds(image.bounds, pageBounds)
+    ? createRowReader(image.channels[0], {isColor: false})()[0]
+    : findPixelMask(record).defaultColor;
+}
+
 /** Photoshop gives each adjustment and fill a blank white mask, which is left out. */
 export async function attachPixelMask(conversion, record, node) {
   const mask = findPixelMask(record);
@@ -46,7 +56,7 @@ export async function attachPixelMask(conversion, record, node) {
   addMask(node, await storePixelNode(conversion, image), {
     name: 'Mask',
     mode: 'luminance',
-    background: mask.defaultColor / 255,
+    background: getOuterLevel(conversion, record, image) / 255,
     isDisabled: mask.disabled,
     density: record.mask.userMaskDensity,
     feather: record.mask.userMaskFeather,

@@ -35,7 +35,7 @@ function mapRgbChannels({space}, channels, readChannel) {
 }
 
 /** Returns the sRGB value, from 0 to 1, that a neutral 8-bit level of the file was converted to. */
-function convertLevel({space, readColor}, level) {
+export function convertLevel({space, readColor}, level) {
   return readColor(
     space === 'gray' ? {k: 255 - level} : {r: level, g: level, b: level},
   ).components[0];
