@@ -72,6 +72,16 @@ export function intersectBounds(first, second) {
   return minX < maxX && minY < maxY ? {minX, minY, maxX, maxY} : null;
 }
 
+/** Returns up to four bounds that cover `outer` without `inner`, which lies inside it. */
+export function subtractBounds(outer, inner) {
+  return [
+    {...outer, maxY: inner.minY},
+    {...outer, minY: inner.maxY},
+    {...inner, minX: outer.minX, maxX: inner.minX},
+    {...inner, minX: inner.maxX, maxX: outer.maxX},
+  ].filter(({minX, minY, maxX, maxY}) => minX < maxX && minY < maxY);
+}
+
 export function containsPoint(bounds, {x, y}) {
   return (
     x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY

@@ -72,8 +72,8 @@ export class CanvasRenderer {
   }
 
   /**
-   * Shows a paint operation in progress: `{layerId, draw(canvas, view), dispose()}`. Its task draws
-   * inside its layer, in layer coordinates. The renderer disposes it after endLiveDrawing.
+   * Shows a paint operation in progress: `{layerId, getBounds(), draw(canvas, view), dispose()}`. Its
+   * task draws inside its layer, in layer coordinates. The renderer disposes it after endLiveDrawing.
    */
   beginLiveDrawing(liveDrawing) {
     this.liveDrawing = liveDrawing;
@@ -282,7 +282,7 @@ export class CanvasRenderer {
       liveComposite?.spreadId === spreadView.spread.id &&
       (this.isInteracting() || !isCurrent);
     if (needsLiveComposite && liveComposite.isReady(spreadView)) {
-      const task = liveComposite.drawSpread(canvas, spreadView, {
+      const task = liveComposite.drawFrame(canvas, spreadView, {
         ...this.getPassOptions(),
         isLive: true,
         liveDrawing,

@@ -1,5 +1,11 @@
 import {getContainerMatrix, locatePage} from '../../document';
-import {createScale, multiplyMatrices} from '../../geometry';
+import {
+  createScale,
+  intersectBounds,
+  multiplyMatrices,
+  subtractBounds,
+  uniteBounds,
+} from '../../geometry';
 import {applyProof} from '../color';
 import {
   PictureTarget,
@@ -9,8 +15,10 @@ import {
   drawItems,
   getPaddedBounds,
 } from '../compositor';
-import {recordPictureTask} from '../skia';
+import {DirtyRegions} from '../scene/dirty-regions';
+import {clipToBounds, recordPictureTask} from '../skia';
 import {splitIntoSegments} from './segments';
+import {getStaleBounds} from './tile-cache';
 import {drawTiles, listTiles} from './tiles';
 
 // Skia rasterizes nested picture shaders recursively, and deeper nesting overflows its stack.
@@ -89,6 +97,57 @@ export class LiveComposite {
         pageIndex: locatePage(document, layer.pageId).pageIndex,
       };
     });
+  }
+
+  /** Returns the part of a view in which the tiles of all layers are missing or out of date, or null. */
+  findChangedBounds(spreadView, liveDrawing) {
+    const {context, tileCache} = this;
+    const drawnRegions = new DirtyRegions(context);
+    const drawnLayer = context.document.layers.get(liveDrawing?.layerId);
+    if (drawnLayer)
+      drawnRegions.addLocalBounds(drawnLayer, liveDrawing.getBounds());
+    const bounds = listTiles(spreadView)
+      .flatMap((tile) => {
+        const {dirtyBounds} = tileCache.getTile(tile.key) ?? {
+          dirtyBounds: tile.bounds,
+        };
+        return [
+          dirtyBounds,
+          getStaleBounds(tile, drawnRegions.boundsBySpreadId),
+        ];
+      })
+      .reduce((union, part) => uniteBounds(union, part), null);
+    return bounds && intersectBounds(bounds, spreadView.bounds);
+  }
+
+  /** Composites only what the interaction has changed, and draws the rest of the view from tiles. */
+  *drawFrame(canvas, spreadView, passOptions) {
+    const changedBounds = this.findChangedBounds(
+      spreadView,
+      passOptions.liveDrawing,
+    );
+    const unchangedParts = changedBounds
+      ? subtractBounds(spreadView.bounds, changedBounds)
+      : [spreadView.bounds];
+    unchangedParts.forEach((bounds) => {
+      canvas.save();
+      clipToBounds(canvas, bounds);
+      drawTiles(
+        this.context.Skia,
+        canvas,
+        this.tileCache,
+        listTiles({...spreadView, bounds}),
+      );
+      canvas.restore();
+    });
+    if (changedBounds) {
+      clipToBounds(canvas, changedBounds);
+      yield* this.drawSpread(
+        canvas,
+        {...spreadView, bounds: changedBounds},
+        passOptions,
+      );
+    }
   }
 
   *drawSpread(canvas, spreadView, passOptions) {

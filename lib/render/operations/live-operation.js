@@ -1,3 +1,4 @@
+import {IDENTITY_MATRIX, transformBounds, uniteBounds} from '../../geometry';
 import {LiveStroke, getDabScale} from '../brushes';
 import {drawOperation, getStrokeBlendMode} from './draw-operation';
 import {OPERATION_TYPES} from '.';
@@ -34,6 +35,17 @@ export class LiveOperation {
   clearSamples() {
     this.stroke?.dispose();
     this.stroke = new LiveStroke(this.operations[0], this.strokeOptions);
+  }
+
+  getBounds() {
+    return this.operations.reduce(
+      (bounds, {transform}) =>
+        uniteBounds(
+          bounds,
+          transformBounds(transform ?? IDENTITY_MATRIX, this.stroke.bounds),
+        ),
+      null,
+    );
   }
 
   *draw(canvas, view) {

@@ -12,6 +12,7 @@ import {
 } from '../../../editor';
 import {
   IDENTITY_MATRIX,
+  UNBOUNDED,
   getDistance,
   getMatrixScale,
   invertMatrix,
@@ -52,6 +53,7 @@ function startTransformDrag(editor, {selection, startEvent, handle}) {
   let layerMatrix = IDENTITY_MATRIX;
   const drawing = {
     layerId: layer.id,
+    getBounds: () => UNBOUNDED,
     draw: (canvas, view) =>
       drawTransformed(canvas, view, layerMatrix, (movedView) =>
         drawOperations(canvas, operations, movedView),
