@@ -1,6 +1,13 @@
 import {createPdf} from '../../dev/fixtures/pdf';
 import {getStoryText} from '../../lib/document';
 import {importBytes} from './imports';
+import {getMaxDifference} from './pixels';
+
+export const RED = [255, 0, 0, 255];
+export const BLUE = [0, 0, 255, 255];
+export const BLACK = [0, 0, 0, 255];
+export const WHITE = [255, 255, 255, 255];
+export const CLEAR = [0, 0, 0, 0];
 
 /**
  * Imports a PDF, given as bytes or as the fields of createPdf. Adds `layers`, `texts`, `messages` and
@@ -20,4 +27,12 @@ export async function importPdf(source, request) {
     renderPixel: async (x, y) =>
       (await result.render({scale: 72 / dpi})).getPixel(x, y),
   };
+}
+
+/** Checks one pixel in each half of the first page of a result of importPdf. */
+export async function expectHalves({renderPixel}, left, right, tolerance = 3) {
+  const pixels = [await renderPixel(9, 36), await renderPixel(63, 36)];
+  const isClose =
+    getMaxDifference(pixels.flat(), [...left, ...right]) <= tolerance;
+  expect(isClose ? [left, right] : pixels).toEqual([left, right]);
 }

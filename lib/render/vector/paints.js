@@ -1,5 +1,11 @@
 import {getStrokeAlignment} from '../../document';
-import {IDENTITY_MATRIX, createBounds, toRect} from '../../geometry';
+import {
+  IDENTITY_MATRIX,
+  containsBounds,
+  createBounds,
+  getCachedPathBounds,
+  toRect,
+} from '../../geometry';
 import {
   ClipOp,
   FilterMode,
@@ -59,19 +65,46 @@ function createGradientShader(context, gradient, matrix) {
   );
 }
 
+function drawPatternShapes(canvas, context, shapes) {
+  shapes.forEach((shape) => {
+    const saveCount =
+      shape.opacity < 1
+        ? beginLayer(context.Skia, canvas, null, {alpha: shape.opacity})
+        : canvas.save();
+    canvas.concat(toSkiaMatrix(shape.transform));
+    drawSubpaths(canvas, context, shape.subpaths, shape);
+    canvas.restoreToCount(saveCount);
+  });
+}
+
+/** Returns whether a fill shows only the first tile of a pattern, whose shapes then need no tile image. */
+function showsOneTile(fill, subpaths) {
+  if (fill?.type !== 'pattern' || fill.transform || fill.opacity < 1)
+    return false;
+  const bounds = getCachedPathBounds(subpaths);
+  return (
+    bounds !== null &&
+    containsBounds(createBounds(0, 0, fill.width, fill.height), bounds)
+  );
+}
+
+function drawOneTile(canvas, context, {subpaths, fillRule}, {shapes}) {
+  const saveCount = canvas.save();
+  runInScope((scope) =>
+    canvas.clipPath(
+      getCachedSkiaPath(context, scope, {subpaths, fillRule}),
+      ClipOp.Intersect,
+      true,
+    ),
+  );
+  drawPatternShapes(canvas, context, shapes);
+  canvas.restoreToCount(saveCount);
+}
+
 function createPatternShader(context, scope, {width, height, shapes}, matrix) {
   const {Skia} = context;
   const tileBounds = createBounds(0, 0, width, height);
-  const drawShapes = (canvas) =>
-    shapes.forEach((shape) => {
-      const saveCount =
-        shape.opacity < 1
-          ? beginLayer(Skia, canvas, null, {alpha: shape.opacity})
-          : canvas.save();
-      canvas.concat(toSkiaMatrix(shape.transform));
-      drawSubpaths(canvas, context, shape.subpaths, shape);
-      canvas.restoreToCount(saveCount);
-    });
+  const drawShapes = (canvas) => drawPatternShapes(canvas, context, shapes);
   return scope
     .add(recordPicture(Skia, drawShapes, tileBounds))
     .makeShader(
@@ -158,8 +191,11 @@ export function drawSubpaths(
   subpaths,
   {fill, stroke, fillRule},
 ) {
+  const isOneTile = showsOneTile(fill, subpaths) && !stroke?.isBehindFill;
+  if (isOneTile) drawOneTile(canvas, context, {subpaths, fillRule}, fill);
   runInScope((scope) => {
-    const fillPaint = fill && createFillPaint(context, scope, fill);
+    const fillPaint =
+      fill && !isOneTile && createFillPaint(context, scope, fill);
     // Skia would draw a width of 0 as a hairline.
     const strokeOptions =
       stroke?.width > 0 && getStrokeOptions(context, scope, stroke, subpaths);
