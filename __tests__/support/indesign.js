@@ -3,12 +3,12 @@ import {createNodeGraphics} from '../../dev/stand-ins/node-graphics';
 import {getLayerMatrix, getStoryText} from '../../lib/document';
 import {createRenderContext, getTextEngine} from '../../lib/render';
 import {runTask} from '../../lib/runtime';
-import {importBytes} from './exporting';
+import {importAndReopen} from './imports';
 import {encodePixels} from './pixels';
 
 /** Imports a file and opens it again. Resolves to `{document, services, assetStore, layers, report}`. */
 export async function importPublication(bytes) {
-  const {document, services, assetStore} = await importBytes(bytes);
+  const {document, services, assetStore} = await importAndReopen(bytes);
   return {
     document,
     services,
