@@ -1,4 +1,4 @@
-import {createPaint} from '../skia';
+import {ClipOp, createPaint} from '../skia';
 
 const PAPER_COLOR = Float32Array.of(1, 1, 1, 1);
 const SHADOW_COLOR = Float32Array.of(0, 0, 0, 0.06);
@@ -22,10 +22,11 @@ export function drawPaper(Skia, canvas, {spread, scale}, zoom) {
     );
   });
   shadowPaint.dispose();
-  const paperPaint = createPaint(Skia, {
-    color: PAPER_COLOR,
-    isAntiAliased: false,
+  // A clipped clear runs no shader on the GPU.
+  rects.forEach((rect) => {
+    canvas.save();
+    canvas.clipRect(rect, ClipOp.Intersect, false);
+    canvas.clear(PAPER_COLOR);
+    canvas.restore();
   });
-  rects.forEach((rect) => canvas.drawRect(rect, paperPaint));
-  paperPaint.dispose();
 }
