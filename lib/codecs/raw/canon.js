@@ -13,6 +13,7 @@ const GAIN_INDEXES = {582: 0x19, 653: 0x22, 5120: 0x47};
 const DEFAULT_GAIN_INDEX = 0x3f;
 // The masked columns next to the image receive some light.
 const MASK_MARGIN = 14;
+const MAX_SLICE_COUNT = 64;
 
 /** The samples fill vertical slices of the sensor, one after the other. */
 function* decodeSlices(header, {width, height, sliceWidths}, {onProgress}) {
@@ -62,6 +63,10 @@ export function describeCanon({directories, exif}) {
   const [sliceCount, sliceWidth, lastWidth] = directory.getNumbers(
     RAW_TAGS.slices,
   ) ?? [0, 0, header.rowLength];
+  if (sliceCount > MAX_SLICE_COUNT)
+    throw new CorruptFileError(
+      `CR2 has ${sliceCount} slices, and the limit is ${MAX_SLICE_COUNT}`,
+    );
   const width = sliceCount * sliceWidth + lastWidth;
   const height = Math.floor((header.rowLength * header.height) / width);
   assertImageSize(width, height);
