@@ -1,5 +1,6 @@
+import {createPixelRecord, createRectanglePath} from '../../dev/fixtures/psd';
 import {PYTHON_PATH} from '../../dev/server/python';
-import {parseColor} from '../../lib/color';
+import {parseColor, writeLinkProfile} from '../../lib/color';
 import {
   appendLayer,
   appendTextFrame,
@@ -16,6 +17,7 @@ import {createTranslation} from '../../lib/geometry';
 import {createTestAdjustment} from '../support/adjustments';
 import {createRectangleLayer, createTestDocument} from '../support/documents';
 import {createInkFill, exportDocument} from '../support/exporting';
+import {importRecords} from '../support/psd';
 import {renderPage} from '../support/rendering';
 import {runProgram, writeTemporaryFile} from './support/programs';
 
@@ -113,15 +115,18 @@ function createInkSample() {
 }
 
 /** Resolves to what psd-tools reads from the export of `document`, with the share of levels in which each of its images differs. */
-async function readWithPsdTools(document) {
-  const {bytes} = await exportDocument(document, {format: 'psd'});
+async function readWithPsdTools(document, environment) {
+  const {bytes} = await exportDocument(document, {format: 'psd'}, environment);
   const {colorMode, layers, ...images} = JSON.parse(
     runProgram(PYTHON_PATH, [
       `${__dirname}/support/describe_psd.py`,
       writeTemporaryFile('export.psd', bytes),
     ]),
   );
-  const {pixels} = await renderPage(document, {backgroundColor: 'white'});
+  const {pixels} = await renderPage(document, {
+    ...environment,
+    backgroundColor: 'white',
+  });
   const getMismatchRatio = (name) =>
     images[name].filter(
       (level, index) => Math.abs(level - pixels[index]) > LEVEL_TOLERANCE,
@@ -146,6 +151,44 @@ it('gives psd-tools the layer tree of the document', async () => {
     {name: '<a>&"(x)\\', text: 'Café (x)\\'},
     {name: 'Levels', kind: 'levels'},
   ]);
+});
+
+it.each([
+  [
+    'a pixel layer with a vector mask',
+    {
+      children: [
+        createPixelRecord({
+          vectorMask: {paths: [createRectanglePath([0, 0, 20, 40])]},
+        }),
+      ],
+    },
+  ],
+  ['a clipped group', {clipping: true, children: [createPixelRecord()]}],
+  [
+    'a color lookup',
+    {
+      adjustment: {
+        type: 'color lookup',
+        profile: writeLinkProfile({
+          description: 'Gray',
+          gridSize: 2,
+          table: new Uint8Array(24).fill(128),
+        }),
+      },
+    },
+  ],
+])('shows %s in psd-tools as Deckle does', async (label, record) => {
+  const {document, services, assetStore} = await importRecords([
+    createPixelRecord({height: 20, color: [200, 0, 0]}),
+    record,
+  ]);
+  const {getMismatchRatio} = await readWithPsdTools(document, {
+    services,
+    assetStore,
+  });
+
+  expect(getMismatchRatio('renderedPixels')).toBe(0);
 });
 
 describe.each([

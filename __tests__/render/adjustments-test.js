@@ -24,9 +24,9 @@ function createCurve(...pairs) {
 }
 
 it.each([
-  ['exposure', {stops: 1}, [100, 100, 100], [138, 138, 138]],
+  ['exposure', {stops: 1}, [100, 100, 100], [137, 137, 137]],
   ['exposure', {offset: 0.214}, [0, 0, 0], [127, 127, 127]],
-  ['exposure', {gamma: 2}, [137, 137, 137], [188, 188, 188]],
+  ['exposure', {gamma: 2}, [137, 137, 137], [187, 187, 187]],
   ['brightnessContrast', {brightness: 55}, [0, 50, 255], [0, 71, 255]],
   ['brightnessContrast', {brightness: -55}, [0, 71, 255], [0, 50, 255]],
   ['brightnessContrast', {contrast: 100}, [64, 128, 191], [40, 128, 215]],

@@ -36,7 +36,7 @@ describe('groups', () => {
   });
 
   it.each([
-    ['passThrough', 1, 138],
+    ['passThrough', 1, 137],
     ['passThrough', 0.5, 119],
     ['normal', 1, 100],
   ])(
@@ -137,7 +137,7 @@ describe('clipping', () => {
       }),
     );
 
-    expect([getPixel(25, 50)[0], getPixel(75, 50)[0]]).toEqual([138, 100]);
+    expect([getPixel(25, 50)[0], getPixel(75, 50)[0]]).toEqual([137, 100]);
   });
 });
 

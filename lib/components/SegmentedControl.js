@@ -13,7 +13,7 @@ const styles = {
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
   },
 };
 

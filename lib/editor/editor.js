@@ -150,8 +150,10 @@ export class Editor {
 
   /** Shows the page of a layer, and selects the layer. */
   revealLayer(layerId) {
-    this.viewport.showPage(this.getDocument().layers.get(layerId).pageId);
+    const {pageId, name} = this.getDocument().layers.get(layerId);
+    this.viewport.showPage(pageId);
     this.selectLayers([layerId]);
+    this.showMessage(`Selected “${name}”`);
   }
 
   getSelectedLayers() {

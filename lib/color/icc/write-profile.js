@@ -1,4 +1,4 @@
-import {concatenateBytes, createRange} from '../../runtime';
+import {concatenateBytes} from '../../runtime';
 import {D50_WHITE, SRGB_TO_XYZ} from '../color-spaces';
 
 const HEADER_BYTE_SIZE = 128;
@@ -96,25 +96,25 @@ export function writeDisplayProfile({description, matrix, curve = SRGB_CURVE}) {
 
 /** Returns the bytes of a device link from RGB to RGB. `table` has the RGB bytes of each grid node, with blue changing fastest. */
 export function writeLinkProfile({description, gridSize, table}) {
-  const linearCurves = createRange(0, 3 * 256).map((index) => index % 256);
-  const identityMatrix = encodeFixedNumbers([1, 0, 0, 0, 1, 0, 0, 0, 1]);
+  const linearCurves = [0, 1, 2].flatMap(() =>
+    encodeTag('curv', encodeIntegers(0)),
+  );
+  const getOffset = (elementIndex) => 32 + elementIndex * linearCurves.length;
+  const lookupTable = concatenateBytes([
+    [3, 3, 0, 0],
+    // The offsets of the output curves, matrix, middle curves, grid and input curves.
+    encodeIntegers(getOffset(0), 0, 0, getOffset(2), getOffset(1)),
+    linearCurves,
+    linearCurves,
+    new Uint8Array(16).fill(gridSize, 0, 3),
+    [Uint8Array.BYTES_PER_ELEMENT, 0, 0, 0],
+    table,
+  ]);
   return encodeProfile('linkRGB RGB ', [
     ['desc', encodeTextTag(description)],
     ['cprt', encodeTextTag('')],
     ['pseq', encodeTag('pseq', encodeIntegers(0))],
-    [
-      'A2B0',
-      encodeTag(
-        'mft1',
-        concatenateBytes([
-          [3, 3, gridSize, 0],
-          identityMatrix,
-          linearCurves,
-          table,
-          linearCurves,
-        ]),
-      ),
-    ],
+    ['A2B0', encodeTag('mAB ', lookupTable)],
   ]);
 }
 

@@ -1,5 +1,4 @@
 import {createParameter} from './parameters';
-import {SRGB_SOURCE} from './srgb-source';
 
 export const exposure = {
   label: 'Exposure',
@@ -20,12 +19,13 @@ export const exposure = {
       defaultValue: 1,
     }),
   ],
-  source: `${SRGB_SOURCE}
+  // Photoshop linearizes with a plain power of 2.2, which differs from the sRGB curve in the shadows.
+  source: `
 uniform float gain;
 uniform float offset;
 uniform float exponent;
 float3 adjustColor(float3 color) {
-  return encodeSrgb(pow(saturate(decodeSrgb(color) * gain + offset), float3(exponent)));
+  return pow(saturate(pow(color, float3(2.2)) * gain + offset), float3(exponent / 2.2));
 }`,
   getUniforms: ({stops, offset = 0, gamma = 1}) => [
     2 ** stops,

@@ -9,6 +9,8 @@ export const MESSAGES = {
     'Brush strokes and retouching were merged into the pixels of their layer.',
   image: 'A photo became a pixel layer at the size that it has on the page.',
   blur: 'Photoshop has no blur effect, so a blurred layer was converted to pixels.',
+  clippedGroup:
+    'Photoshop cannot clip a group to a layer, so a group was converted to pixels.',
   extraGlow:
     'Photoshop has one outer glow per layer, so another became a drop shadow.',
   shape:

@@ -14,7 +14,9 @@ import {
 import {encodePlanes, isPlaneOpaque} from './encode-planes';
 
 const WHITE = Float32Array.of(1, 1, 1, 1);
-const SECTIONS_BEFORE_COMPOSITE = 3;
+// After the header, each section but the last starts with its length.
+const SECTION_INDEXES = {layers: 2, composite: 3};
+const DERIVED_PIXELS_FLAG = 0x10;
 
 /** A task that returns the RGBA bytes of the flattened page. A PSD stores its colors as they look on white. */
 function* renderMattedTile({context, spread, matrix}, bounds) {
@@ -111,6 +113,39 @@ function createImageResources({context, isCmyk, dpi}, guides) {
   };
 }
 
+function getSectionOffset(view, sectionIndex) {
+  let offset = HEADER_BYTE_SIZE;
+  for (let index = 0; index < sectionIndex; index += 1)
+    offset += 4 + view.getUint32(offset);
+  return offset;
+}
+
+/** Returns records in the order of the file, where a group stands both before and after its children. */
+function flattenRecords(records) {
+  return records.flatMap((record) =>
+    record.children
+      ? [record, ...flattenRecords(record.children), record]
+      : [record],
+  );
+}
+
+/** ag-psd marks the pixels of any layer with a vector mask as derived, so readers would take it for a shape. */
+function clearDerivedPixelFlags(view, records) {
+  // Two lengths and the layer count precede the records.
+  let offset = getSectionOffset(view, SECTION_INDEXES.layers) + 10;
+  flattenRecords(records).forEach(({vectorFill, adjustment, children}) => {
+    const channelCount = view.getUint16(offset + 16);
+    const flagsOffset = offset + 28 + 6 * channelCount;
+    if (!vectorFill && !adjustment && !children)
+      view.setUint8(
+        flagsOffset,
+        view.getUint8(flagsOffset) & ~DERIVED_PIXELS_FLAG,
+      );
+    const extraByteSize = view.getUint32(flagsOffset + 2);
+    offset = flagsOffset + 6 + extraByteSize;
+  });
+}
+
 /**
  * Returns the file up to its composite. ag-psd takes a composite only as one RGBA image, which it
  * converts to CMYK without the profile. So it writes a canvas of one pixel, and the size is set after.
@@ -134,10 +169,8 @@ function encodeStructure(exporter, {records, guides, composite}) {
   const view = createDataView(bytes);
   view.setUint32(HEADER_OFFSETS.width, size.width);
   view.setUint32(HEADER_OFFSETS.height, size.height);
-  let end = HEADER_BYTE_SIZE;
-  for (let section = 0; section < SECTIONS_BEFORE_COMPOSITE; section += 1)
-    end += 4 + view.getUint32(end);
-  return bytes.subarray(0, end);
+  clearDerivedPixelFlags(view, records);
+  return bytes.subarray(0, getSectionOffset(view, SECTION_INDEXES.composite));
 }
 
 /** `content` is `{records, guides, composite}`. */

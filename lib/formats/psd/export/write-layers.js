@@ -63,6 +63,10 @@ function writeGroupBlending(context, layer) {
 
 function* writeGroupContent(exporter, item, backdropItems) {
   const {context} = exporter;
+  if (context.scene.getStackIndex().clipBaseIds.has(item.layer.id)) {
+    exporter.addReportEntry(MESSAGES.clippedGroup, item.layer.id);
+    return {pixels: yield* renderContent(exporter, item)};
+  }
   const {artboard, backgroundId} = writeArtboard(exporter, item) ?? {};
   const childItems = getChildIds(context.document, item.layer.id).map((id) => ({
     ...item,
@@ -187,7 +191,8 @@ function* writeRecord(exporter, item, {fields, pixels, includesMasks}) {
     : yield* writeMasks(exporter, item, {
         isVectorMaskFree: !fields?.vectorMask,
       });
-  if (exporter.isCmyk && !['normal', 'passThrough'].includes(layer.blendMode))
+  const hasBlendMode = !['normal', 'passThrough'].includes(layer.blendMode);
+  if (exporter.isCmyk && hasBlendMode)
     exporter.addReportEntry(MESSAGES.inkBlending, layer.id);
   const isAlphaLocked = Boolean(layer.params.isAlphaLocked);
   return {
@@ -195,13 +200,13 @@ function* writeRecord(exporter, item, {fields, pixels, includesMasks}) {
     hidden: !isLayerShown(document, layer),
     opacity: layer.opacity,
     fillOpacity: layer.fillOpacity,
-    blendMode: writeBlendMode(layer.blendMode),
+    blendMode: writeBlendMode(
+      hasBlendMode || fields?.children ? layer.blendMode : 'normal',
+    ),
     clipping: scene.getStackIndex().clipBaseIds.has(layer.id),
     // Deckle applies the blend mode to a layer together with its clipped layers and interior effects.
     blendClippendElements: true,
-    blendInteriorElements:
-      layer.fillOpacity === 1 &&
-      !['normal', 'passThrough'].includes(layer.blendMode),
+    blendInteriorElements: hasBlendMode && layer.fillOpacity === 1,
     transparencyProtected: isAlphaLocked,
     protected: {transparency: isAlphaLocked, all: layer.locked},
     effects: writeEffects(exporter, item),

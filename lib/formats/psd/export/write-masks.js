@@ -126,6 +126,18 @@ function* writePixelMask(exporter, layerId, maskItems) {
   };
 }
 
+/** The pixel mask also holds the settings of the vector mask. If it is free, it gets that mask's pixels, for readers without paths. */
+function* addVectorMaskData(exporter, vectorItem, pixelMask) {
+  const parameters = writeMaskParameters('vectorMask', vectorItem);
+  if (pixelMask.mask || Object.keys(parameters).length > 0)
+    return {
+      ...pixelMask,
+      mask: {defaultColor: 255, ...pixelMask.mask, ...parameters},
+    };
+  const {mask, maskPlane} = yield* writeSingleMask(exporter, vectorItem);
+  return {mask: {...mask, fromVectorData: true}, maskPlane};
+}
+
 /**
  * A task that returns `{mask, vectorMask, maskPlane}` for the masks of an item, each only if needed.
  * A layer has at most one of each kind, and the outline of a shape layer takes the vector mask.
@@ -142,12 +154,8 @@ export function* writeMasks(exporter, item, {isVectorMaskFree}) {
   );
   if (!vectorItem) return pixelMask;
   const {params, maskSettings, visible} = vectorItem.layer;
-  const parameters = writeMaskParameters('vectorMask', vectorItem);
   return {
-    ...pixelMask,
-    ...(Object.keys(parameters).length > 0 && {
-      mask: {defaultColor: 255, ...pixelMask.mask, ...parameters},
-    }),
+    ...(yield* addVectorMaskData(exporter, vectorItem, pixelMask)),
     vectorMask: {
       paths: writePaths(
         getCanvasOutline(exporter, vectorItem),
