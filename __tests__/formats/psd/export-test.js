@@ -4,6 +4,8 @@ import {
   createPixelRecord,
   createSampleRecords,
 } from '../../../dev/fixtures/psd';
+import {createMemory} from '../../../dev/stand-ins/memory';
+import {createNodeServices} from '../../../dev/stand-ins/node-services';
 import {parseColor} from '../../../lib/color';
 import {
   appendTextFrame,
@@ -20,6 +22,7 @@ import {
 } from '../../../lib/document';
 import {readInkSamples} from '../../../lib/formats/raster/ink-images';
 import {BLEND_MODES} from '../../../lib/render';
+import {DocumentRepository} from '../../../lib/storage';
 import {createTestAdjustment} from '../../support/adjustments';
 import {
   createRectangleLayer,
@@ -35,6 +38,7 @@ import {
   importRecords,
 } from '../../support/psd';
 import {renderPage} from '../../support/rendering';
+import {installFormat1Document} from '../../support/stored-documents';
 
 const SQUARE = {x: 30, y: 30, width: 40, height: 40, color: [200, 100, 50]};
 const STOPS = ['#303080', '#c0a050'].map((text, offset) => ({
@@ -46,7 +50,7 @@ const ON_WHITE = {backgroundColor: 'white'};
 async function exportPsd(document, {services, assetStore} = {}) {
   const {bytes, report} = await exportDocument(
     document,
-    {format: 'psd'},
+    {format: 'psd', pageTo: 1},
     services && {services, assetStore},
   );
   return {bytes, report, psd: decodePsd(bytes)};
@@ -79,6 +83,31 @@ describe('layers', () => {
 
     expect(getNameTree(document)).toEqual(getNameTree(source.document));
     expect(difference).toBeLessThanOrEqual(1);
+  });
+
+  it('keeps the look of a document with every layer type', async () => {
+    const services = await createNodeServices();
+    const id = await installFormat1Document(services.fileSystem);
+    const {document, assetStore} = await new DocumentRepository(
+      services,
+    ).openDocument(id);
+    const {difference} = await convertBothWays(
+      {...document, colorMode: 'RGB'},
+      {services, assetStore},
+    );
+
+    expect(difference).toBeLessThanOrEqual(8);
+  });
+
+  it('refuses an export that exceeds the memory', async () => {
+    const services = {
+      ...(await createNodeServices()),
+      memory: createMemory(1024),
+    };
+
+    await expect(
+      exportPsd(createTestDocument([createRectangleLayer()]), {services}),
+    ).rejects.toThrow('more memory');
   });
 
   it('keeps every blend mode', async () => {
