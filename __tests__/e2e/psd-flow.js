@@ -4,6 +4,7 @@ import {
   createPixelLength,
   createPixelRecord,
   createPsd,
+  createTextRecord,
 } from '../../dev/fixtures/psd';
 import {decodePsd, getNameTree} from '../support/psd';
 import {expect, test} from './support/deckle';
@@ -60,18 +61,7 @@ test('follows the report to a text layer, edits it and sends a layered PSD back'
         },
       },
     }),
-    createPixelRecord({
-      name: 'Title',
-      left: 6,
-      top: 14,
-      width: 24,
-      height: 8,
-      text: {
-        text: 'Sale',
-        transform: [1, 0, 0, 1, 6, 22],
-        style: {font: {name: 'FuturaPT-Bold'}, fontSize: 10},
-      },
-    }),
+    createTextRecord('Sale'),
   ]);
 
   await deckle.importFile(createPsdFile(bytes));
@@ -83,7 +73,7 @@ test('follows the report to a text layer, edits it and sends a layered PSD back'
   await deckle.selectTab('Layout');
   await deckle.chooseMenuItem('More', 'Import report');
   await expect(page.getByText('The font “Futura PT” is missing')).toBeVisible();
-  await deckle.pressButton('Title');
+  await deckle.pressButton('Sale');
   await deckle.pressButton('Layers');
   await deckle.chooseMenuItem('Layer actions', 'Edit text');
   await expect(page.getByLabel('Story text')).toBeFocused();

@@ -84,6 +84,21 @@ describe('layers', () => {
     );
   });
 
+  it.each([
+    ['vivid light', [255, 0, 0, 255]],
+    ['hard mix', [0, 0, 255, 255]],
+  ])(
+    'blends pure red over pure blue in %s as Photoshop does',
+    async (blendMode, expectedPixel) => {
+      const {render} = await importRecords([
+        createPixelRecord({color: [0, 0, 255]}),
+        createPixelRecord({color: [255, 0, 0], blendMode}),
+      ]);
+
+      expect((await render()).getPixel(5, 5)).toEqual(expectedPixel);
+    },
+  );
+
   it('turns a smart object into an image layer', async () => {
     const placedLayer = {
       id: '20953ddb-9391-11ec-b4f1-c15674f50bc4',
@@ -262,6 +277,21 @@ describe('effects', () => {
     ]);
   });
 
+  it.each([
+    [true, 0],
+    [false, 255],
+  ])(
+    'with layerConceals %s, shows a shadow under an empty fill at alpha %i',
+    async (layerConceals, expectedAlpha) => {
+      const effects = {dropShadow: [{...style, layerConceals}]};
+      const {getPixel} = await importLayer(
+        createPixelRecord({...SQUARE, fillOpacity: 0, effects}),
+      );
+
+      expect(getPixel(20, 20)[3]).toBe(expectedAlpha);
+    },
+  );
+
   it('reports the pixel layer of an effect that Deckle lacks', async () => {
     const {document} = await importLayer(
       createPixelRecord({...SQUARE, effects: {satin: style}}),
@@ -410,6 +440,21 @@ describe('adjustments', () => {
 
     expect((await render()).getPixel(5, 5)).toEqual(
       matchLevels([...expectedColor, 255]),
+    );
+  });
+
+  it('applies the curves of a CMYK file to its inks', async () => {
+    const noInk = [0, 255].map((input) => ({input, output: 255}));
+    const {render} = await importRecords(
+      [
+        {vectorFill: {type: 'color', color: {c: 200, m: 0, y: 0, k: 50}}},
+        {adjustment: {type: 'curves', channels: [noInk]}},
+      ],
+      {colorMode: 4},
+    );
+
+    expect((await render()).getPixel(5, 5)).toEqual(
+      matchLevels([255, 255, 255, 255]),
     );
   });
 
