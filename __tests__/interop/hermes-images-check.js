@@ -37,12 +37,12 @@ it('reads RAW, TIFF, JPEG and PNG files on Hermes', async () => {
 
   expect(result).toEqual({
     rawFiles: Array(4).fill({
-      firstSample: 400,
+      firstLevel: 400,
       tileCount: 1,
       hasColorMatrix: true,
     }),
     tiffSamples: [10, 15],
     jpegDpi: 150,
-    lastPngChunkType: 'IEND',
+    firstPngChunkType: 'IHDR',
   });
 });

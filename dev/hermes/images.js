@@ -18,8 +18,9 @@ async function unpackRawFile(name) {
   await runTask(
     unpackSensor(image, {writeTile: (level, cell, tile) => tiles.push(tile)}),
   );
+  const [sample] = await runTask(image.decodeSamples({onProgress() {}}));
   return {
-    firstSample: (await runTask(image.decodeSamples({onProgress() {}})))[0],
+    firstLevel: image.curve?.[sample] ?? sample,
     tileCount: tiles.length,
     hasColorMatrix: resolveSensorColor(
       image,
@@ -40,5 +41,5 @@ runCheck(async () => ({
   rawFiles: await Promise.all(['dng', 'cr2', 'nef', 'arw'].map(unpackRawFile)),
   tiffSamples: await readTiffFile('tiff'),
   jpegDpi: readJpegMetadata(readInputFile('jpeg')).dpi,
-  lastPngChunkType: readPngChunks(readInputFile('png')).at(-1).type,
+  firstPngChunkType: readPngChunks(readInputFile('png'))[0].type,
 }));

@@ -46,6 +46,10 @@ export function createHuffmanTable(counts, symbols) {
   counts.forEach((count, index) => {
     const length = index + 1;
     for (const symbol of symbols.slice(symbolIndex, symbolIndex + count)) {
+      if (prefix >= codes.length || getExtraBitCount(symbol) < 0)
+        throw new CorruptFileError(
+          `Huffman table has an invalid code of length ${length} for symbol ${symbol}`,
+        );
       codes.fill((length << 8) | symbol, prefix, prefix + (1 << (16 - length)));
       const totalLength = length + getExtraBitCount(symbol);
       if (totalLength <= FAST_BIT_COUNT)
