@@ -9,7 +9,7 @@ import {
 } from '../../lib/document';
 import {writeJpegMetadata} from '../../lib/formats/raster/jpeg-metadata';
 import {writePngMetadata} from '../../lib/formats/raster/png-metadata';
-import {storeSampledImage} from '../../lib/formats/shared/sampled-image';
+import {storeSampledImage} from '../../lib/formats/common/sampled-image';
 import {ImageFormat} from '../../lib/render';
 import {createRange} from '../../lib/runtime';
 import {writeFontAsset} from '../../lib/text';

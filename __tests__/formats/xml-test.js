@@ -3,7 +3,7 @@ import {
   formatXmlElement,
   getTextContent,
   parseXml,
-} from '../../lib/formats/shared/xml';
+} from '../../lib/formats/common/xml';
 
 it('keeps text and elements in document order', async () => {
   const root = await parseXml('<w:p>a<w:b>&lt;b</w:b><![CDATA[&c]]></w:p>');

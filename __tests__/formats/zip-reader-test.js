@@ -1,6 +1,6 @@
 import {strFromU8, strToU8, zipSync} from 'fflate';
 
-import {openZipArchive} from '../../lib/formats/shared/zip-reader';
+import {openZipArchive} from '../../lib/formats/common/zip-reader';
 
 function openBytes(bytes, onRead = () => {}) {
   return openZipArchive({

@@ -11,7 +11,7 @@ import {
   parseIccProfile,
   writeDisplayProfile,
 } from '../../lib/color';
-import {convertSampledImage} from '../../lib/formats/shared/sampled-image';
+import {convertSampledImage} from '../../lib/formats/common/sampled-image';
 import {runProgram, writeTemporaryFile} from './support/programs';
 
 const PROFILE_BYTES = {

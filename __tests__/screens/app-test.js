@@ -20,6 +20,16 @@ jest.mock(
 );
 jest.mock('../../lib/editor/canvas/FrameView', () => () => null);
 
+// Filters in software take 20 seconds for a thumbnail at its real size.
+jest.mock('../../lib/render/render-image', () => {
+  const actual = jest.requireActual('../../lib/render/render-image');
+  return {
+    ...actual,
+    renderSpreadThumbnail: (context, spread, options) =>
+      actual.renderSpreadThumbnail(context, spread, {...options, maxSize: 16}),
+  };
+});
+
 const LIB_DIRECTORY = join(__dirname, '../../lib');
 const PANEL_PATHS = readdirSync(LIB_DIRECTORY, {recursive: true}).filter(
   (path) => /\wPanel\.js$/.test(path),

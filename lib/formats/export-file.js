@@ -23,8 +23,8 @@ import {
   listExportRegions,
   omitUnselectedLayers,
 } from './export-regions';
-import {createSafeFileName} from './shared/file-names';
-import {createZipWriter} from './shared/zip-writer';
+import {createSafeFileName} from './common/file-names';
+import {createZipWriter} from './common/zip-writer';
 
 const PREFLIGHT_PROGRESS_RATIO = 0.3;
 

@@ -7,7 +7,7 @@ import {
 import {roundBoundsOut, uniteBounds} from '../geometry';
 import {buildStackIndex, getVisibleLayerBounds} from '../render';
 import {UserError, createRange} from '../runtime';
-import {measureDrawnBounds} from './shared/drawn-bounds';
+import {measureDrawnBounds} from './common/drawn-bounds';
 
 /**
  * What one page of an exported file shows: a page, a spread or the selection. `bounds` is in spread

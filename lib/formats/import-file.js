@@ -7,7 +7,7 @@ import {
 } from '../runtime';
 import {assertFreeSpace} from '../storage';
 import {IMPORT_FORMATS} from './format-table';
-import {removeExtension} from './shared/file-names';
+import {removeExtension} from './common/file-names';
 
 const HEADER_BYTE_SIZE = 64 * 1024;
 const MAX_EMBEDDING_DEPTH = 2;

@@ -3,5 +3,5 @@ export * from './format-table';
 export * from './import-file';
 export * from './export-options';
 export {getExportedLayerIds, listExportRegions} from './export-regions';
-export * from './shared/crop-marks';
-export * from './shared/page-image';
+export * from './common/crop-marks';
+export * from './common/page-image';

@@ -6,7 +6,7 @@ import {
   updateLayer,
 } from '../../../lib/document';
 import {groupSelection} from '../../../lib/editor';
-import {LayerRasterizer} from '../../../lib/formats/shared/layer-rasterizer';
+import {LayerRasterizer} from '../../../lib/formats/common/layer-rasterizer';
 import {
   createBounds,
   createPolygonSubpath,

@@ -1,5 +1,5 @@
 import {readPngChunks, updateChunkChecksum} from '../raster/png-metadata';
-import {createDataView, hasSignature} from '../shared/bytes';
+import {createDataView, hasSignature} from '../../runtime';
 
 // JPEG, PNG, TIFF, RAW and PSD files all hold EXIF as an embedded TIFF structure, and XMP as plain text.
 // Both are overwritten in place, so that every offset in the file stays valid.

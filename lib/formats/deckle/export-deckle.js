@@ -3,7 +3,7 @@ import {strToU8} from 'fflate';
 import {FORMAT_VERSION} from '../../document';
 import {createTimeSlicer} from '../../runtime';
 import {PayloadStore} from '../../storage';
-import {createZipWriter} from '../shared/zip-writer';
+import {createZipWriter} from '../common/zip-writer';
 import {SNAPSHOT_PATH} from './archive-layout';
 import {eraseLocation} from './erase-location';
 

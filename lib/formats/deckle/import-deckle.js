@@ -4,7 +4,7 @@ import {FORMAT_VERSION, createDocument} from '../../document';
 import {loadPressProfile} from '../../color';
 import {CorruptFileError, UserError} from '../../runtime';
 import {ASSET_DIRECTORY, PayloadStore} from '../../storage';
-import {openZipArchive} from '../shared/zip-reader';
+import {openZipArchive} from '../common/zip-reader';
 import {SNAPSHOT_PATH} from './archive-layout';
 import {validateDocument} from './validate-document';
 

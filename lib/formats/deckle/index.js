@@ -1,5 +1,5 @@
-import {hasSignature} from '../shared/bytes';
-import {estimateDocumentByteSize} from '../shared/size-estimates';
+import {hasSignature} from '../../runtime';
+import {estimateDocumentByteSize} from '../common/size-estimates';
 import {SNAPSHOT_PATH} from './archive-layout';
 
 // The name of the first entry follows a ZIP header of this size.

@@ -1,7 +1,7 @@
 import {CorruptFileError} from '../../runtime';
 import {writeFontAsset} from '../../text';
-import {removeExtension} from '../shared/file-names';
-import {isZipArchive, openZipArchive} from '../shared/zip-reader';
+import {removeExtension} from '../common/file-names';
+import {isZipArchive, openZipArchive} from '../common/zip-reader';
 import {
   getBaseName,
   listArchivePaths,

@@ -1,5 +1,5 @@
-import {hasSignature} from '../shared/bytes';
-import {isZipArchive, openZipArchive} from '../shared/zip-reader';
+import {hasSignature} from '../../runtime';
+import {isZipArchive, openZipArchive} from '../common/zip-reader';
 import {findDesignMapPath, findPackagedDocumentPath} from './archive-paths';
 
 const INDD_SIGNATURE =

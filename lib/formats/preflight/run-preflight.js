@@ -7,7 +7,7 @@ import {
 } from '../../geometry';
 import {getItemMatrix} from '../../render';
 import {runTask} from '../../runtime';
-import {LayerRasterizer} from '../shared/layer-rasterizer';
+import {LayerRasterizer} from '../common/layer-rasterizer';
 import {checkBleed} from './check-bleed';
 import {checkImages} from './check-images';
 import {checkLayerInks} from './check-inks';

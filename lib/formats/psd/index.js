@@ -2,7 +2,7 @@ import {hasSignature} from '../../runtime';
 import {
   createRasterEstimator,
   estimateDocumentByteSize,
-} from '../shared/size-estimates';
+} from '../common/size-estimates';
 
 const estimateCompositeByteSize = createRasterEstimator(3);
 

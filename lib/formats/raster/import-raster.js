@@ -1,5 +1,5 @@
 import {appendLayer, createDocument, createImageLayer} from '../../document';
-import {adoptPressProfile} from '../shared/embedded-profile';
+import {adoptPressProfile} from '../common/embedded-profile';
 import {prepareRasterAsset} from './raster-asset';
 
 const DEFAULT_DPI = 72;

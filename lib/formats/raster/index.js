@@ -1,5 +1,5 @@
 import {hasSignature} from '../../runtime';
-import {createRasterEstimator} from '../shared/size-estimates';
+import {createRasterEstimator} from '../common/size-estimates';
 
 const loadImporter = () => import('./import-raster');
 const loadExporter = () => import('./export-raster');

@@ -1,6 +1,10 @@
 import {TAGS, readFirstTiffDirectory} from '../../codecs/tiff/directory';
-import {CorruptFileError, concatenateBytes} from '../../runtime';
-import {createDataView, hasSignature} from '../shared/bytes';
+import {
+  CorruptFileError,
+  concatenateBytes,
+  createDataView,
+  hasSignature,
+} from '../../runtime';
 
 const MARKERS = {
   jfif: 0xe0,

@@ -1,8 +1,11 @@
 import {crc32} from '@exodus/bytes/crc.js';
 import {unzlibSync, zlibSync} from 'fflate';
 
-import {CorruptFileError, concatenateBytes} from '../../runtime';
-import {createDataView} from '../shared/bytes';
+import {
+  CorruptFileError,
+  concatenateBytes,
+  createDataView,
+} from '../../runtime';
 
 const SIGNATURE_BYTE_SIZE = 8;
 const CHUNK_OVERHEAD = 12;

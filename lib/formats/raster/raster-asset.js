@@ -3,8 +3,8 @@ import {runTask} from '../../runtime';
 import {
   isSrgbEquivalent,
   readEmbeddedProfile,
-} from '../shared/embedded-profile';
-import {storeSampledImage} from '../shared/sampled-image';
+} from '../common/embedded-profile';
+import {storeSampledImage} from '../common/sampled-image';
 import {decodeCmykJpeg} from './ink-images';
 import {readJpegFrame, readJpegMetadata} from './jpeg-metadata';
 import {turnUpright} from './orientation';

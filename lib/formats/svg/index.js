@@ -1,4 +1,4 @@
-import {hasSignature} from '../shared/bytes';
+import {hasSignature} from '../../runtime';
 import {GZIP_SIGNATURE} from './constants';
 
 const BYTES_PER_LAYER = 2048;

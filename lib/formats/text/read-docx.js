@@ -11,7 +11,7 @@ import {
   findChildren,
   getTextContent,
   parseXml,
-} from '../shared/xml';
+} from '../common/xml';
 
 // Element names are those of WordprocessingML, in ECMA-376 part 1, section 17.
 

@@ -1,9 +1,8 @@
 import {getBOMEncoding} from '@exodus/bytes/encoding-lite.js';
 
 import {normalizeStoryText} from '../../document';
-import {UserError, formatByteSize} from '../../runtime';
-import {hasSignature} from '../shared/bytes';
-import {isZipArchive, openZipArchive} from '../shared/zip-reader';
+import {UserError, formatByteSize, hasSignature} from '../../runtime';
+import {isZipArchive, openZipArchive} from '../common/zip-reader';
 import {readDocx} from './read-docx';
 
 /**

@@ -11,7 +11,7 @@ import {
   uniteBounds,
 } from '../../../geometry';
 import {createRenderContext} from '../../../render';
-import {storePageImage} from '../../shared/page-image';
+import {storePageImage} from '../../common/page-image';
 import {MESSAGES} from '../messages';
 
 /**

@@ -1,6 +1,6 @@
 import {assertPageCount} from '../../../document';
-import {decodeXml, parseXml} from '../../shared/xml';
-import {openZipArchive} from '../../shared/zip-reader';
+import {decodeXml, parseXml} from '../../common/xml';
+import {openZipArchive} from '../../common/zip-reader';
 import {findDesignMapPath} from '../archive-paths';
 import {assertValid} from '../publication';
 import {

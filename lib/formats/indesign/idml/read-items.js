@@ -1,7 +1,7 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 
 import {createNode} from '../../../geometry';
-import {findChild, findChildren, getTextContent} from '../../shared/xml';
+import {findChild, findChildren, getTextContent} from '../../common/xml';
 import {ITEM_ATTRIBUTES} from '../attributes';
 import {MESSAGES} from '../messages';
 import {getStyleAttributes, parseLinkName} from '../publication';

@@ -1,4 +1,4 @@
-import {findChildren, forEachElement} from '../../shared/xml';
+import {findChildren, forEachElement} from '../../common/xml';
 import {TABLE_ATTRIBUTES, TEXT_ATTRIBUTES} from '../attributes';
 import {readItemAttributes} from './read-items';
 import {

@@ -1,7 +1,7 @@
 import {assertPageCount} from '../../../document';
 import {transformBounds, uniteBounds} from '../../../geometry';
 import {createRange} from '../../../runtime';
-import {findChild, findChildren} from '../../shared/xml';
+import {findChild, findChildren} from '../../common/xml';
 import {readItems} from './read-items';
 import {
   parseMatrix,

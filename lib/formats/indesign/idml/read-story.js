@@ -1,4 +1,4 @@
-import {findChild, findChildren} from '../../shared/xml';
+import {findChild, findChildren} from '../../common/xml';
 import {TABLE_ATTRIBUTES, TEXT_ATTRIBUTES} from '../attributes';
 import {MESSAGES} from '../messages';
 import {CHARACTERS, NO_FORMAT} from '../publication';

@@ -1,6 +1,6 @@
 import {IDENTITY_MATRIX} from '../../../geometry';
 import {CorruptFileError} from '../../../runtime';
-import {findChild, findChildren, getTextContent} from '../../shared/xml';
+import {findChild, findChildren, getTextContent} from '../../common/xml';
 import {MESSAGES} from '../messages';
 import {assertValid} from '../publication';
 

@@ -1,7 +1,6 @@
 import {LRUCache} from 'lru-cache';
 
-import {UserError} from '../../../runtime';
-import {createDataView, hasSignature} from '../../shared/bytes';
+import {UserError, createDataView, hasSignature} from '../../../runtime';
 import {MESSAGES} from '../messages';
 import {assertValid} from '../publication';
 

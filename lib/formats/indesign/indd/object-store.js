@@ -1,5 +1,4 @@
-import {runTask} from '../../../runtime';
-import {createDataView} from '../../shared/bytes';
+import {createDataView, runTask} from '../../../runtime';
 import {MESSAGES} from '../messages';
 import {assertValid} from '../publication';
 import {Cursor} from './cursor';

@@ -10,8 +10,8 @@ import {
 import {runTask} from '../../../runtime';
 import {readJpegFrame, removeJpegMetadata} from '../../raster/jpeg-metadata';
 import {readPngImageData} from '../../raster/png-metadata';
-import {combinePlates} from '../../shared/ink-plates';
-import {forEachPixelRange} from '../../shared/pixel-ranges';
+import {combinePlates} from '../../common/ink-plates';
+import {forEachPixelRange} from '../../common/pixel-ranges';
 import {formatReference, transformContent} from './syntax';
 
 // Skia's encoders do all compression, because they are native on the phone.

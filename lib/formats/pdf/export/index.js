@@ -1,4 +1,4 @@
-import {estimateDocumentByteSize} from '../../shared/size-estimates';
+import {estimateDocumentByteSize} from '../../common/size-estimates';
 
 const VARIANT_SETTINGS = {
   print: ['printerMarks', 'pressProfile'],

@@ -9,7 +9,7 @@ import {
 } from '../../../geometry';
 import {getItemMatrix, isPassThroughGroup} from '../../../render';
 import {createTimeSlicer} from '../../../runtime';
-import {LayerRasterizer} from '../../shared/layer-rasterizer';
+import {LayerRasterizer} from '../../common/layer-rasterizer';
 import {getBlendModeNames} from './blend-modes';
 import {findLayerWriter} from './layer-writers';
 import {PdfColors} from './pdf-colors';

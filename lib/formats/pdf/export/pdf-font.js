@@ -1,5 +1,4 @@
-import {createRange, hashText} from '../../../runtime';
-import {hasSignature} from '../../shared/bytes';
+import {createRange, hasSignature, hashText} from '../../../runtime';
 import {formatCodeUnits, formatName, formatReference} from './syntax';
 
 const MAX_CMAP_BLOCK_LENGTH = 100;

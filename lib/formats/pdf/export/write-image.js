@@ -12,7 +12,7 @@ import {
   toRect,
 } from '../../../geometry';
 import {decodeImageAsset, resampleImage} from '../../../render';
-import {hasSignature} from '../../shared/bytes';
+import {hasSignature} from '../../../runtime';
 import {readJpegFrame} from '../../raster/jpeg-metadata';
 
 import {

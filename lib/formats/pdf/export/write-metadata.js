@@ -1,5 +1,5 @@
 import {PRESS_PROFILES} from '../../../color';
-import {escapeXml, formatXmlElement} from '../../shared/xml';
+import {escapeXml, formatXmlElement} from '../../common/xml';
 import {formatReference, formatText} from './syntax';
 
 const PRODUCER = 'Deckle';

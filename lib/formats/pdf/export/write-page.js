@@ -5,7 +5,7 @@ import {
   toRect,
   transformBounds,
 } from '../../../geometry';
-import {getPrinterMarks} from '../../shared/crop-marks';
+import {getPrinterMarks} from '../../common/crop-marks';
 import {formatColor} from './pdf-colors';
 import {listResources} from './pdf-writer';
 import {

@@ -1,7 +1,7 @@
 import {createFragment, locatePage} from '../../../document';
 import {createBounds, transformBounds} from '../../../geometry';
 import {FILTERS, getItemMatrix} from '../../../render';
-import {hasExactInks, loadPlateContexts} from '../../shared/ink-plates';
+import {hasExactInks, loadPlateContexts} from '../../common/ink-plates';
 import {
   addAlphaImage,
   addPlateImage,

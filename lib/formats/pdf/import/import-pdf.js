@@ -10,7 +10,7 @@ import {
 } from '../../../document';
 import {roundToDecimals} from '../../../geometry';
 import {CorruptFileError, UserError, runTask} from '../../../runtime';
-import {appendNode} from '../../shared/layer-nodes';
+import {appendNode} from '../../common/layer-nodes';
 import {fitLayerLimit} from './layers/combine-nodes';
 import {ERROR_MESSAGES} from './messages';
 import {listPages} from './pages';

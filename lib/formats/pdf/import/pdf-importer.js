@@ -15,7 +15,7 @@ import {
   waitForResult,
 } from '../../../runtime';
 import {FontLoader, listFontFaces} from '../../../text';
-import {adoptPressProfile} from '../../shared/embedded-profile';
+import {adoptPressProfile} from '../../common/embedded-profile';
 import {readAnnotationItems} from './content/annotations';
 import {createGraphicsState} from './content/graphics-state';
 import {Interpreter} from './content/interpreter';

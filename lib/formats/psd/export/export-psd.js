@@ -14,7 +14,7 @@ import {
 import {findSpreadItems, getRasterSize} from '../../../render';
 import {UserError, runTask} from '../../../runtime';
 import {getExportDpi} from '../../raster/render-rgb';
-import {loadPlateContexts} from '../../shared/ink-plates';
+import {loadPlateContexts} from '../../common/ink-plates';
 import {MESSAGES} from './messages';
 import {MAX_PSD_SIZE_PX} from './render-pixels';
 import {encodeComposite, writePsdFile} from './write-file';

@@ -20,7 +20,7 @@ import {
   readImagePixels,
 } from '../../../render';
 import {waitForResult} from '../../../runtime';
-import {hasExactInks, loadPlateContexts} from '../../shared/ink-plates';
+import {hasExactInks, loadPlateContexts} from '../../common/ink-plates';
 import {encodePlanes} from './encode-planes';
 
 /**

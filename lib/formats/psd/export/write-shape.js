@@ -10,7 +10,7 @@ import {
   transformSubpaths,
 } from '../../../geometry';
 import {getItemMatrix, getVectorSubpaths} from '../../../render';
-import {CLIP_PAINT} from '../../shared/layer-nodes';
+import {CLIP_PAINT} from '../../common/layer-nodes';
 import {writePixelLength} from '../records';
 import {MESSAGES} from './messages';
 import {

@@ -13,7 +13,7 @@ import {clampNumber} from '../../../geometry';
 import {
   isSrgbEquivalent,
   readEmbeddedProfile,
-} from '../../shared/embedded-profile';
+} from '../../common/embedded-profile';
 
 const convertLab = createColorTransform(LAB_PROFILE, SRGB_PROFILE);
 

@@ -1,6 +1,6 @@
 import {createBounds, toRect} from '../../../geometry';
 import {CorruptFileError, createDataView, createRange} from '../../../runtime';
-import {COLOR_CHANNEL_COUNTS} from '../../shared/sampled-image';
+import {COLOR_CHANNEL_COUNTS} from '../../common/sampled-image';
 import {CHANNEL_IDS, COLOR_MODES, readBox} from '../records';
 
 /**

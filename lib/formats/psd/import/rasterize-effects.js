@@ -7,8 +7,8 @@ import {
   roundBoundsOut,
 } from '../../../geometry';
 import {TileMode, createImageShader} from '../../../render';
-import {getNodeBounds} from '../../shared/layer-nodes';
-import {renderNode} from '../../shared/rasterize-node';
+import {getNodeBounds} from '../../common/layer-nodes';
+import {renderNode} from '../../common/rasterize-node';
 import {readBlendMode} from '../records';
 import {RASTER_EFFECTS, applyCoverage} from './effect-shaders';
 import {MESSAGES} from './messages';

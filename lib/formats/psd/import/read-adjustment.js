@@ -1,7 +1,7 @@
 import {createAdjustmentLayer, createPixelLayer} from '../../../document';
 import {ADJUSTMENTS, COLOR_RANGES, getDefaultValues} from '../../../render';
 import {runTask} from '../../../runtime';
-import {createLayerNode} from '../../shared/layer-nodes';
+import {createLayerNode} from '../../common/layer-nodes';
 import {readLookupTable} from './color-lookup';
 import {readGradientStops} from './gradient-stops';
 import {MESSAGES} from './messages';

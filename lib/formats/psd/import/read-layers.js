@@ -11,7 +11,7 @@ import {
   clipNodeToRect,
   createGroupNode,
   createLayerNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {
   ARTBOARD_BACKGROUNDS,
   CHANNEL_IDS,

@@ -4,7 +4,7 @@ import {
   CLIP_PAINT,
   attachMask,
   createLayerNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {createRowReader} from './channels';
 import {readOutline} from './paths';
 import {findMaskImage, findPixelMask} from './planar-images';

@@ -1,6 +1,6 @@
 import {createPathLayer, createStrokeStyle} from '../../../document';
 import {convertToPixels, getSubpathsBounds} from '../../../geometry';
-import {createLayerNode} from '../../shared/layer-nodes';
+import {createLayerNode} from '../../common/layer-nodes';
 import {readBox} from '../records';
 import {MESSAGES} from './messages';
 import {applyPaintOpacity, describeRasterContent, readPaint} from './paints';

@@ -14,7 +14,7 @@ import {
   transformBounds,
 } from '../../../geometry';
 import {findFontFace, parsePostscriptName} from '../../../text';
-import {createLayerNode} from '../../shared/layer-nodes';
+import {createLayerNode} from '../../common/layer-nodes';
 import {TEXT_CAPITALS, TEXT_LINE_BREAK, TEXT_POSITIONS} from '../records';
 import {MESSAGES} from './messages';
 import {findLayerImage} from './planar-images';

@@ -21,7 +21,7 @@ import {
   toSkiaMatrix,
 } from '../../../render';
 import {runTask} from '../../../runtime';
-import {storeRasterNode} from '../../shared/rasterize-node';
+import {storeRasterNode} from '../../common/rasterize-node';
 import {readGradientStops} from './gradient-stops';
 import {MESSAGES} from './messages';
 import {getGradientFrame, getGradientLine, readPaint} from './paints';

@@ -1,9 +1,9 @@
 import {createPixelLayer} from '../../../document';
 import {createBounds, createTranslation, toRect} from '../../../geometry';
 import {runTask} from '../../../runtime';
-import {createLayerNode} from '../../shared/layer-nodes';
-import {forEachPixelRange} from '../../shared/pixel-ranges';
-import {storeSampledImage} from '../../shared/sampled-image';
+import {createLayerNode} from '../../common/layer-nodes';
+import {forEachPixelRange} from '../../common/pixel-ranges';
+import {storeSampledImage} from '../../common/sampled-image';
 import {createRowReader} from './channels';
 
 /** Four channels are the common case, and one word per pixel is much faster without a JIT. */

@@ -8,7 +8,7 @@ import {
   toRect,
 } from '../../../geometry';
 import {ImageFormat} from '../../../render';
-import {formatXmlElement} from '../../shared/xml';
+import {formatXmlElement} from '../../common/xml';
 
 /**
  * `content` is either child elements, or markup that is written as it is.

@@ -1,5 +1,5 @@
 import {createTimeSlicer} from '../../../runtime';
-import {LayerRasterizer} from '../../shared/layer-rasterizer';
+import {LayerRasterizer} from '../../common/layer-rasterizer';
 import {CSS_BLEND_MODES} from '../constants';
 import {LAYER_WRITERS} from './layer-writers';
 import {

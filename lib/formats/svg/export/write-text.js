@@ -4,7 +4,7 @@ import {createTranslation, multiplyMatrices} from '../../../geometry';
 import {loadFrameGlyphRuns} from '../../../render';
 import {runTask} from '../../../runtime';
 import {getGlyphRunFill, getGlyphRunSubpaths} from '../../../text';
-import {escapeXml, formatXmlElement} from '../../shared/xml';
+import {escapeXml, formatXmlElement} from '../../common/xml';
 import {
   createElement,
   formatMatrix,

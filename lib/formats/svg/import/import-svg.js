@@ -10,17 +10,17 @@ import {
   UserError,
   createTimeSlicer,
   formatByteSize,
+  hasSignature,
   runTask,
 } from '../../../runtime';
-import {hasSignature} from '../../shared/bytes';
-import {decodeXml, parseXml} from '../../shared/xml';
+import {decodeXml, parseXml} from '../../common/xml';
 import {CSS_DPI, GZIP_SIGNATURE} from '../constants';
 import {
   appendNode,
   countLayers,
   dissolvePlainGroups,
   transformNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {SvgImporter} from './svg-importer';
 
 // The text must fit in one string, which holds 2^28 characters on the phone.

@@ -4,13 +4,13 @@ import {createImageLayer} from '../../../document';
 import {createBounds} from '../../../geometry';
 import {CorruptFileError, waitForResult} from '../../../runtime';
 import {prepareRasterAsset} from '../../raster/raster-asset';
-import {decodeXml, parseXml} from '../../shared/xml';
+import {decodeXml, parseXml} from '../../common/xml';
 import {
   clipNodeToRect,
   createGroupNode,
   createLayerNode,
   transformNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {isStyleVisible} from './read-structure';
 import {EXTERNAL_REFERENCE_MESSAGE, getHref} from './svg-source';
 import {getViewBoxMatrix, resolveLength, resolveRect} from './values';

@@ -15,7 +15,7 @@ import {
   clipNodeToRect,
   createGroupNode,
   transformNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {clipsOverflow} from './read-structure';
 import {
   getViewBoxMatrix,

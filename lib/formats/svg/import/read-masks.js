@@ -12,7 +12,7 @@ import {
   createGroupNode,
   getNodeBounds,
   transformNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {parseTransform} from './values';
 
 /** Returns one node for the children of a clip path or mask. */

@@ -1,8 +1,8 @@
 import {createSolidPaint} from '../../../document';
 import {getDeterminant, getDistance, multiplyMatrices} from '../../../geometry';
-import {findChildren} from '../../shared/xml';
+import {findChildren} from '../../common/xml';
 import {findDefinition, resolveUnits} from './import-scope';
-import {getNodeBounds} from '../../shared/layer-nodes';
+import {getNodeBounds} from '../../common/layer-nodes';
 import {readPattern} from './read-pattern';
 import {
   getStyleColor,

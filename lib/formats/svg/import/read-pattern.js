@@ -5,8 +5,8 @@ import {
   multiplyMatrices,
   toRect,
 } from '../../../geometry';
-import {createGroupNode} from '../../shared/layer-nodes';
-import {createPattern} from '../../shared/layer-patterns';
+import {createGroupNode} from '../../common/layer-nodes';
+import {createPattern} from '../../common/layer-patterns';
 import {
   enterDefinition,
   resolveRegion,

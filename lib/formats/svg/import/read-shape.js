@@ -17,11 +17,11 @@ import {
   createGroupNode,
   createLayerNode,
   getNodeBounds,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {parsePathData} from './path-data';
 import {readMarkers} from './read-markers';
 import {readPaint} from './read-paint';
-import {expandPattern} from '../../shared/layer-patterns';
+import {expandPattern} from '../../common/layer-patterns';
 import {isStyleVisible} from './read-structure';
 import {
   parseNumberList,

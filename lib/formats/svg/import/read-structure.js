@@ -1,5 +1,5 @@
 import {transformScope} from './import-scope';
-import {clipNodeToRect, createGroupNode} from '../../shared/layer-nodes';
+import {clipNodeToRect, createGroupNode} from '../../common/layer-nodes';
 import {getHref} from './svg-source';
 import {getViewBoxMatrix, parseViewBox, resolveRect} from './values';
 

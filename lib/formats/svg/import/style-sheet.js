@@ -2,7 +2,7 @@ import {compile} from 'css-select';
 import generateCss from 'css-tree/generator';
 import parseCss from 'css-tree/parser';
 
-import {getTextContent} from '../../shared/xml';
+import {getTextContent} from '../../common/xml';
 import {expandFontShorthand} from './text/font-shorthand';
 
 const SPECIFICITY_WEIGHTS = {

@@ -13,7 +13,7 @@ import {
   toRect,
 } from '../../../geometry';
 import {createResourceRegistry} from '../../../runtime';
-import {findChild, getTextContent} from '../../shared/xml';
+import {findChild, getTextContent} from '../../common/xml';
 import {BLEND_MODES_BY_CSS_NAME} from '../constants';
 import {ELEMENT_HANDLERS} from './element-handlers';
 import {applyFilters} from './filters/apply-filters';
@@ -21,7 +21,7 @@ import {
   createGroupNode,
   getNodeBounds,
   transformNode,
-} from '../../shared/layer-nodes';
+} from '../../common/layer-nodes';
 import {applyClipPath, applyMask} from './read-masks';
 import {passesConditions} from './read-structure';
 import {SvgSource} from './svg-source';

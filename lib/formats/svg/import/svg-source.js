@@ -1,5 +1,5 @@
 import {CorruptFileError} from '../../../runtime';
-import {forEachElement, getTextContent} from '../../shared/xml';
+import {forEachElement, getTextContent} from '../../common/xml';
 import {StyleSheet, parseDeclarations} from './style-sheet';
 import {DEFAULT_FONT_SIZE, parseCssLength} from './values';
 

@@ -3,7 +3,7 @@ import {createBounds} from '../../../geometry';
 import {getRasterSize, readImagePixels} from '../../../render';
 import {runTask} from '../../../runtime';
 import {getExportDpi, renderRgbImage} from '../../raster/render-rgb';
-import {forEachPixelRange} from '../../shared/pixel-ranges';
+import {forEachPixelRange} from '../../common/pixel-ranges';
 import {createInkRenderer} from './render-inks';
 import {createTiffHeader} from './tiff-header';
 

@@ -1,4 +1,4 @@
-import {createRasterEstimator} from '../../shared/size-estimates';
+import {createRasterEstimator} from '../../common/size-estimates';
 
 export const tiffExporter = {
   isSinglePage: true,

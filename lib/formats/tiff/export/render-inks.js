@@ -24,8 +24,8 @@ import {
   combinePlates,
   hasExactInks,
   loadPlateContexts,
-} from '../../shared/ink-plates';
-import {LayerRasterizer, createItemFilter} from '../../shared/layer-rasterizer';
+} from '../../common/ink-plates';
+import {LayerRasterizer, createItemFilter} from '../../common/layer-rasterizer';
 
 const PAPER_COLOR = Float32Array.of(1, 1, 1, 1);
 

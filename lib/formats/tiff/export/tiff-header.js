@@ -1,5 +1,4 @@
-import {concatenateBytes, createRange} from '../../../runtime';
-import {createDataView} from '../../shared/bytes';
+import {concatenateBytes, createDataView, createRange} from '../../../runtime';
 
 const FIELD_TYPES = {short: 3, long: 4, rational: 5, undefined: 7};
 const DIRECTORY_OFFSET = 8;

@@ -10,9 +10,9 @@ import {
 import {createScale, multiplyMatrices, orientImage} from '../../../geometry';
 import {decodeImagePixels} from '../../../render';
 import {runTask} from '../../../runtime';
-import {decodeStoredCmyk} from '../../shared/stored-cmyk';
-import {adoptPressProfile} from '../../shared/embedded-profile';
-import {storeSampledImage} from '../../shared/sampled-image';
+import {decodeStoredCmyk} from '../../common/stored-cmyk';
+import {adoptPressProfile} from '../../common/embedded-profile';
+import {storeSampledImage} from '../../common/sampled-image';
 import {readTiffSamples} from './read-samples';
 
 const DEFAULT_DPI = 72;

@@ -11,7 +11,7 @@ import {CorruptFileError, createRange} from '../../../../runtime';
 import {
   isSrgbEquivalent,
   readEmbeddedProfile,
-} from '../../../shared/embedded-profile';
+} from '../../../common/embedded-profile';
 import {REPORT_MESSAGES} from '../messages';
 import {toArray} from '../syntax/objects';
 import {readStream} from '../syntax/streams';

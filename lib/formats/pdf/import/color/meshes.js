@@ -19,7 +19,7 @@ import {CorruptFileError, createRange} from '../../../../runtime';
 import {
   createRasterFrame,
   storeRasterNode,
-} from '../../../shared/rasterize-node';
+} from '../../../common/rasterize-node';
 import {REPORT_MESSAGES} from '../messages';
 import {readStream} from '../syntax/streams';
 import {readColorSpace} from './color-spaces';

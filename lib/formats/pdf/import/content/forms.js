@@ -4,7 +4,7 @@ import {
   multiplyMatrices,
   uniteBounds,
 } from '../../../../geometry';
-import {createGroupNode} from '../../../shared/layer-nodes';
+import {createGroupNode} from '../../../common/layer-nodes';
 import {readFunction} from '../color/functions';
 import {buildNodes, createMaskContent} from '../layers/build-nodes';
 import {REPORT_MESSAGES} from '../messages';

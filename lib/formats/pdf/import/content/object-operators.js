@@ -5,7 +5,7 @@ import {
   transformBounds,
   transformSubpaths,
 } from '../../../../geometry';
-import {attachMask} from '../../../shared/layer-nodes';
+import {attachMask} from '../../../common/layer-nodes';
 import {getRowByteSize} from '../images/decode-samples';
 import {readImageLayout} from '../images/read-image';
 import {readImageNode} from '../images/store-image';

@@ -12,8 +12,8 @@ import {
   transformSubpaths,
 } from '../../../../geometry';
 import {CorruptFileError, createRange} from '../../../../runtime';
-import {createGroupNode} from '../../../shared/layer-nodes';
-import {createPattern} from '../../../shared/layer-patterns';
+import {createGroupNode} from '../../../common/layer-nodes';
+import {createPattern} from '../../../common/layer-patterns';
 import {readGradient} from '../color/gradients';
 import {buildNodes} from '../layers/build-nodes';
 import {REPORT_MESSAGES} from '../messages';

@@ -15,8 +15,8 @@ import {
   attachMask,
   createGroupNode,
   createLayerNode,
-} from '../../../shared/layer-nodes';
-import {expandPattern} from '../../../shared/layer-patterns';
+} from '../../../common/layer-nodes';
+import {expandPattern} from '../../../common/layer-patterns';
 import {rasterizeMesh} from '../color/meshes';
 import {addPathClip, getStrokeStyle} from './graphics-state';
 import {withNumbers} from './operands';

@@ -7,7 +7,7 @@ import {
   multiplyMatrices,
   transformBounds,
 } from '../../../../geometry';
-import {CLIP_PAINT} from '../../../shared/layer-nodes';
+import {CLIP_PAINT} from '../../../common/layer-nodes';
 import {readCode} from '../fonts/cmaps';
 import {readFont} from '../fonts/read-font';
 import {paintForm} from './forms';

@@ -1,5 +1,5 @@
 import {createRange} from '../../../../runtime';
-import {forEachPixelRange} from '../../../shared/pixel-ranges';
+import {forEachPixelRange} from '../../../common/pixel-ranges';
 import {normalizeLabComponent} from '../color/color-spaces';
 
 const MAX_CACHED_COLOR_COUNT = 2 ** 18;

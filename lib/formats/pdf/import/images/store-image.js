@@ -13,9 +13,9 @@ import {
 import {
   isSrgbEquivalent,
   readEmbeddedProfile,
-} from '../../../shared/embedded-profile';
-import {attachMask, createLayerNode} from '../../../shared/layer-nodes';
-import {storeSampledImage} from '../../../shared/sampled-image';
+} from '../../../common/embedded-profile';
+import {attachMask, createLayerNode} from '../../../common/layer-nodes';
+import {storeSampledImage} from '../../../common/sampled-image';
 import {REPORT_MESSAGES} from '../messages';
 import {enlargePixels} from './convert-samples';
 import {decodeRaster} from './decode-samples';

@@ -10,7 +10,7 @@ import {
   attachMask,
   createGroupNode,
   createLayerNode,
-} from '../../../shared/layer-nodes';
+} from '../../../common/layer-nodes';
 import {isClipRedundant} from '../content/graphics-state';
 import {REPORT_MESSAGES} from '../messages';
 import {joinTextItems} from '../text/text-blocks';

@@ -20,7 +20,7 @@ import {
   countLayers,
   createLayerNode,
   getNodeBounds,
-} from '../../../shared/layer-nodes';
+} from '../../../common/layer-nodes';
 import {ERROR_MESSAGES, REPORT_MESSAGES} from '../messages';
 
 /**

@@ -11,7 +11,7 @@ import {
   roundToDecimals,
   transformBounds,
 } from '../../../../geometry';
-import {createLayerNode} from '../../../shared/layer-nodes';
+import {createLayerNode} from '../../../common/layer-nodes';
 import {readLineText} from './line-text';
 import {UNSPACED_SCRIPT_PATTERN, groupLines} from './paragraphs';
 

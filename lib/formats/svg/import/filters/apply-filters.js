@@ -5,7 +5,7 @@ import {
   toRect,
   transformBounds,
 } from '../../../../geometry';
-import {clipNodeToRect, createGroupNode} from '../../../shared/layer-nodes';
+import {clipNodeToRect, createGroupNode} from '../../../common/layer-nodes';
 import {matchEffects} from './match-effects';
 import {canRasterizeFilter, rasterizeFilter} from './rasterize-filter';
 import {readFilters} from './read-filters';

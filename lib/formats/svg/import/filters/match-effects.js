@@ -2,7 +2,7 @@ import {createColor, encodeSrgb} from '../../../../color';
 import {createEffect} from '../../../../document';
 import {clampNumber} from '../../../../geometry';
 import {areArraysEqual} from '../../../../runtime';
-import {findChild, findChildren} from '../../../shared/xml';
+import {findChild, findChildren} from '../../../common/xml';
 import {getStyleColor, parseFirstNumber, parseNumberList} from '../values';
 import {evaluateFilter, parseScaledPair} from './read-filters';
 

@@ -18,7 +18,7 @@ import {
   toSkiaMatrix,
 } from '../../../../render';
 import {createRange} from '../../../../runtime';
-import {findChild} from '../../../shared/xml';
+import {findChild} from '../../../common/xml';
 import {BLEND_MODES_BY_CSS_NAME} from '../../constants';
 import {parseFirstNumber, parseNumberList} from '../values';
 import {parseScaledPair} from './read-filters';

@@ -19,12 +19,12 @@ import {
   fillBounds,
 } from '../../../../render';
 import {resolveRegion} from '../import-scope';
-import {createGroupNode} from '../../../shared/layer-nodes';
+import {createGroupNode} from '../../../common/layer-nodes';
 import {
   createRasterFrame,
   renderNode,
   storeRasterNode,
-} from '../../../shared/rasterize-node';
+} from '../../../common/rasterize-node';
 import {readImage} from '../read-image';
 import {getHref} from '../svg-source';
 import {PRIMITIVE_PAINTERS} from './primitive-painters';

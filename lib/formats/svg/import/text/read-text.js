@@ -10,7 +10,7 @@ import {
   multiplyMatrices,
 } from '../../../../geometry';
 import {TextEngine} from '../../../../text';
-import {createGroupNode, createLayerNode} from '../../../shared/layer-nodes';
+import {createGroupNode, createLayerNode} from '../../../common/layer-nodes';
 import {resolveLength} from '../values';
 import {
   addToFormat,

@@ -1,7 +1,7 @@
 import {passesConditions} from '../read-structure';
 import {getHref} from '../svg-source';
 import {parseNumberList, resolveLength, splitDimensions} from '../values';
-import {getTextContent} from '../../../shared/xml';
+import {getTextContent} from '../../../common/xml';
 
 /**
  * A text, tspan or textPath element, with what it takes from those around it.

@@ -1,7 +1,7 @@
 import {transformPaint} from '../../../../document';
 import {clampNumber, invertMatrix} from '../../../../geometry';
 import {findFontFace} from '../../../../text';
-import {CLIP_PAINT} from '../../../shared/layer-nodes';
+import {CLIP_PAINT} from '../../../common/layer-nodes';
 import {readPaint} from '../read-paint';
 import {readStrokeStyle} from '../read-shape';
 import {isStyleVisible} from '../read-structure';

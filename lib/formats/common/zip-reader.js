@@ -4,10 +4,11 @@ import {Inflate, strFromU8} from 'fflate';
 import {
   CorruptFileError,
   UserError,
+  createDataView,
   createTimeSlicer,
   formatByteSize,
+  hasSignature,
 } from '../../runtime';
-import {createDataView, hasSignature} from './bytes';
 
 const MAX_EXPANDED_BYTE_SIZE = 2 * 1024 ** 3;
 

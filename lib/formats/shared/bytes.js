@@ -1,1 +1,0 @@
-export {createDataView, hasSignature} from '../../runtime';
