@@ -3,6 +3,7 @@ import UTIF from 'utif2';
 
 import {RGB_SPACES, writeDisplayProfile} from '../../lib/color';
 import {
+  createAdjustmentLayer,
   createGroupLayer,
   createImageLayer,
   createStrokeStyle,
@@ -165,6 +166,19 @@ describe('TIFF', () => {
     expect(
       getMaxDifference(samples.slice(4, 8), [66, 109, 38, 6]),
     ).toBeLessThan(3);
+  });
+
+  it('reports a CMYK color whose inks an adjustment changes', async () => {
+    const document = createTestDocument([
+      createRectangleLayer({id: 'cyan', fill: createInkFill(100, 0, 0, 0)}),
+      createAdjustmentLayer({kind: 'exposure', values: {stops: 1}}),
+    ]);
+
+    const {report} = await exportDocument(document, CMYK_TIFF);
+
+    expect(report).toEqual([
+      {message: expect.stringContaining('Ink values changed'), layerId: 'cyan'},
+    ]);
   });
 
   it('sets black text in black ink alone', async () => {

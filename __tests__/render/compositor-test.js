@@ -126,6 +126,15 @@ describe('clipping', () => {
     expect(getPixel(50, 50)).toEqual([...BLUE, 102]);
   });
 
+  it('draws all of a layer that is clipped to an adjustment', async () => {
+    const {getPixel} = await renderLayers(
+      createAdjustmentLayer({kind: 'exposure', values: {stops: 1}}),
+      createRectangleLayer({color: BLUE, isClipped: true}),
+    );
+
+    expect(getPixel(50, 50)).toEqual([...BLUE, 255]);
+  });
+
   it('limits a clipped adjustment to its base', async () => {
     const {getPixel} = await renderLayers(
       createRectangleLayer({color: GRAY}),

@@ -93,7 +93,7 @@ export function* renderTile(context, tileCache, {spread, tile, passOptions}) {
   }
 }
 
-function drawTileImage(canvas, {image, bounds}, paint) {
+function drawTileImage(canvas, {image, bounds}, paint = null) {
   canvas.drawImageOptions(
     image,
     bounds.minX,
@@ -129,15 +129,13 @@ function drawFallbackTiles(Skia, canvas, missingTile, fallbackTiles) {
 
 /** Draws `tiles` from the cache, including stale ones, on a canvas in their device space. */
 export function drawTiles(Skia, canvas, tileCache, tiles) {
-  const paint = createPaint(Skia, {isAntiAliased: false});
   tiles.forEach((tile) => {
     const cachedTile = tileCache.getTile(tile.key);
     const fallbackTiles = cachedTile
       ? []
       : tileCache.findFallbackTiles(tile).slice(-MAX_FALLBACK_TILE_COUNT);
-    if (cachedTile?.image) drawTileImage(canvas, cachedTile, paint);
+    if (cachedTile?.image) drawTileImage(canvas, cachedTile);
     if (fallbackTiles.length > 0)
       drawFallbackTiles(Skia, canvas, tile, fallbackTiles);
   });
-  paint.dispose();
 }

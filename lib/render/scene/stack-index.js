@@ -36,6 +36,8 @@ function indexClipping(document, siblingIds, {clipBaseIds, clippedIds}) {
       baseId = id;
       return;
     }
+    // An adjustment has no shape, so the layers that are clipped to it are drawn whole.
+    if (document.layers.get(baseId).type === 'adjustment') return;
     clipBaseIds.set(id, baseId);
     if (!clippedIds.has(baseId)) clippedIds.set(baseId, []);
     clippedIds.get(baseId).push(id);

@@ -18,6 +18,11 @@ function getChromaBin(value) {
   return Math.max(-13, Math.min(13, bin)) + BIN_COUNTS.chroma / 2;
 }
 
+// By 8 times a chroma from -128 to 128.
+const CHROMA_BINS = Uint8Array.from({length: 2048}, (value, index) =>
+  getChromaBin((index + 0.5) / 8 - 128),
+);
+
 /** A task that returns, for each superpixel, a Map from color bin to its share of the pixels. */
 function* countColors({lightness, a, b}, {labels, superpixels}) {
   const histograms = superpixels.map(() => new Map());
@@ -25,8 +30,8 @@ function* countColors({lightness, a, b}, {labels, superpixels}) {
     const bin =
       (1 + Math.floor(Math.max(0, lightness[index]) / LIGHTNESS_BIN_SIZE)) *
         STRIDES[2] +
-      getChromaBin(a[index]) * STRIDES[1] +
-      getChromaBin(b[index]);
+      CHROMA_BINS[(8 * a[index] + 1024) | 0] * STRIDES[1] +
+      CHROMA_BINS[(8 * b[index] + 1024) | 0];
     const histogram = histograms[labels[index]];
     histogram.set(
       bin,

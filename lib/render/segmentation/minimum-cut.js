@@ -23,17 +23,19 @@ export class FlowGraph {
 
   /** Returns each node's number of unsaturated edges from the source, or -1. */
   computeLevels() {
-    const levels = new Int32Array(this.edgesByNode.length).fill(-1);
+    const {edgesByNode, targets, capacities} = this;
+    const levels = new Int32Array(edgesByNode.length).fill(-1);
     const queue = [this.source];
     levels[this.source] = 0;
     for (const node of queue) {
-      this.edgesByNode[node].forEach((edge) => {
-        const target = this.targets[edge];
-        if (levels[target] < 0 && this.capacities[edge] > 1e-9) {
+      const edges = edgesByNode[node];
+      for (let index = 0; index < edges.length; index += 1) {
+        const target = targets[edges[index]];
+        if (levels[target] < 0 && capacities[edges[index]] > 1e-9) {
           levels[target] = levels[node] + 1;
           queue.push(target);
         }
-      });
+      }
     }
     return levels;
   }

@@ -77,16 +77,18 @@ export function* computeSaliency(image, regions) {
   const {superpixels} = regions;
   const focus = yield* computeFocus(image, regions);
   const backgroundness = yield* computeBackgroundness(superpixels);
+  const background = superpixels
+    .map((superpixel, index) => ({...superpixel, share: backgroundness[index]}))
+    .filter(({share}) => share > 0);
   const saliency = [];
   for (const [index, superpixel] of superpixels.entries()) {
     const getOffset = ({x, y}) =>
       Math.hypot((superpixel.x - x) / width, (superpixel.y - y) / height);
     let contrast = 0;
     let weightSum = 1e-6;
-    superpixels.forEach((other, otherIndex) => {
+    background.forEach((other) => {
       const weight =
-        backgroundness[otherIndex] *
-        getGaussian(getOffset(other), CONTRAST_SIGMA);
+        other.share * getGaussian(getOffset(other), CONTRAST_SIGMA);
       // A geometric mean is low as soon as a good part of the background is similar.
       contrast += weight * Math.log(1 + getColorDistance(superpixel, other));
       weightSum += weight;

@@ -48,7 +48,7 @@ function invertInks(inks) {
 /** Resolves to `{planes, hasAlpha}` of the flattened page, with the EncodedPlanes in the order of the file. */
 export async function encodeComposite(exporter, region) {
   const {context, canvasBounds, isCmyk, signal} = exporter;
-  const renderInks =
+  const inkRenderer =
     isCmyk &&
     (await createInkRenderer(context, region, {
       size: toRect(canvasBounds),
@@ -58,7 +58,7 @@ export async function encodeComposite(exporter, region) {
     encodePlanes(canvasBounds, function* renderImages(bounds) {
       const pixels = yield* renderMattedTile(exporter, bounds);
       return isCmyk
-        ? [pixels, invertInks(yield* renderInks(bounds))]
+        ? [pixels, invertInks(yield* inkRenderer.renderInks(bounds))]
         : [pixels];
     }),
     signal,

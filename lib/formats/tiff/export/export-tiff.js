@@ -10,6 +10,8 @@ import {createTiffHeader} from './tiff-header';
 const BAND_HEIGHT = 512;
 const TILE_WIDTH = 1024;
 const INK_COUNT = 4;
+const SPOT_COLOR_MESSAGE =
+  'Spot colors were converted to process inks. A print PDF keeps them.';
 
 /** A task that returns the RGB bytes of RGBA `pixels`, which it overwrites. */
 function* removeAlpha(pixels) {
@@ -57,6 +59,7 @@ async function writeRgbImage(request) {
   ).finally(() => image.dispose());
 }
 
+/** Resolves to the report. */
 async function writeCmykImage(request) {
   const {
     context,
@@ -67,7 +70,10 @@ async function writeCmykImage(request) {
   } = request;
   const size = getRasterSize(region.bounds, options.scale);
   assertImageSize(size.width, size.height);
-  const renderInks = await createInkRenderer(context, region, {size, signal});
+  const {report, renderInks} = await createInkRenderer(context, region, {
+    size,
+    signal,
+  });
   function* readBand({y, width, height}) {
     const samples = new Uint8Array(INK_COUNT * width * height);
     for (let x = 0; x < width; x += TILE_WIDTH) {
@@ -91,22 +97,14 @@ async function writeCmykImage(request) {
     {...size, space: 'cmyk', hasAlpha: false, profileBytes},
     readBand,
   );
+  const losesSpots = [...context.document.swatches.values()].some(
+    ({isSpot}) => isSpot,
+  );
+  return losesSpots ? [...report, {message: SPOT_COLOR_MESSAGE}] : report;
 }
 
 export async function exportDocument(request) {
-  const {context, options} = request;
-  await (options.isPrint ? writeCmykImage : writeRgbImage)(request);
-  const losesSpots =
-    options.isPrint &&
-    [...context.document.swatches.values()].some(({isSpot}) => isSpot);
-  return {
-    report: losesSpots
-      ? [
-          {
-            message:
-              'Spot colors were converted to process inks. A print PDF keeps them.',
-          },
-        ]
-      : [],
-  };
+  if (request.options.isPrint) return {report: await writeCmykImage(request)};
+  await writeRgbImage(request);
+  return {report: []};
 }

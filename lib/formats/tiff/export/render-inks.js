@@ -50,9 +50,26 @@ function findRuns(rasterizer, allItems) {
   return runs;
 }
 
+/** Lists the layers with ink values that `runs` composite in RGB. */
+function reportChangedInks(document, runs) {
+  return runs
+    .flatMap(({isExact, layers}) => (isExact ? [] : layers))
+    .filter(
+      (layer) =>
+        layer.type !== 'group' &&
+        !layer.maskSettings &&
+        hasExactInks(document, {...layer, blendMode: 'normal', effects: []}),
+    )
+    .map(({id}) => ({
+      message:
+        'Ink values changed under an adjustment, mask, effect or blend mode.',
+      layerId: id,
+    }));
+}
+
 /**
- * Resolves to `renderInks(pixelBounds)`, a task that returns the CMYK bytes of part of a region at
- * `size`. CMYK colors and images keep their values, and RGB content goes through the press profile.
+ * Resolves to `{report, renderInks(pixelBounds)}`, whose task returns the CMYK bytes of part of a region
+ * at `size`. CMYK colors and images keep their values, and RGB content goes through the press profile.
  */
 export async function createInkRenderer(context, region, {size, signal}) {
   const {Skia} = context;
@@ -132,7 +149,7 @@ export async function createInkRenderer(context, region, {size, signal}) {
     }
   }
 
-  return function* renderInks(bounds) {
+  function* renderInks(bounds) {
     const targets = plateContexts.map(() => new SurfaceTarget(context, bounds));
     try {
       targets.forEach((target) => target.getCanvas().drawColor(PAPER_COLOR));
@@ -147,5 +164,6 @@ export async function createInkRenderer(context, region, {size, signal}) {
     } finally {
       targets.forEach((target) => target.dispose());
     }
-  };
+  }
+  return {report: reportChangedInks(context.document, runs), renderInks};
 }
