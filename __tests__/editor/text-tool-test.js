@@ -99,6 +99,22 @@ describe('the Text tool', () => {
     expect(readTexts(editor)).toEqual(['one, two']);
   });
 
+  it.each([
+    ['one two', 'one, two'],
+    ['Caption', 'Caption'],
+  ])('changes the layer name %j to %j after typing', async (name, expected) => {
+    const editor = await openLargeText('one two');
+    editor.execute('Rename', (draft) =>
+      Object.assign(draft.layers.get('frame0'), {name}),
+    );
+
+    dragPointer(editor, [{x: 56, y: 30}]);
+    typeText(editor, ',');
+    editor.selectTool(null);
+
+    expect(editor.getDocument().layers.get('frame0').name).toBe(expected);
+  });
+
   it('extends a double-tapped word by its handle', async () => {
     const editor = await openLargeText('one two six');
 

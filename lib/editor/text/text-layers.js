@@ -22,7 +22,6 @@ import {
 import {getVectorSubpaths} from '../../render';
 import {getLeftmostOffset} from '../../text';
 
-const DEFAULT_NAME = 'Text';
 const BODY_SIZE_PT = 12;
 // In a document for the screen, this many lines of body text fit the short side of the page.
 const SCREEN_LINE_COUNT = 36;
@@ -65,7 +64,7 @@ export function addTextLayer(editor, fields, createRecipes = () => []) {
     paragraphs: [createParagraph({format: {fontSize}})],
   });
   const layer = createTextLayer({
-    name: DEFAULT_NAME,
+    name: deriveTextLayerName(''),
     storyId: story.id,
     columnGutter: bodySize,
     ...fields,
@@ -105,11 +104,17 @@ export function getTextScale(document, frameId) {
   return getMatrixScale(getLayerMatrix(document, frameId));
 }
 
+export function deriveFrameName(document, frameId) {
+  return deriveTextLayerName(
+    getParagraphs(getFrameStory(document, frameId))[0].text,
+  );
+}
+
 /**
- * Removes a headline that was left empty, or names a new layer after its text. If the undo step
- * `typingEntry` of this editing still stands, the change needs no step of its own.
+ * Removes a headline that was left empty, or renames a layer whose name is the `derivedName` of its
+ * earlier text. If the undo step `typingEntry` of this editing still stands, the change joins it.
  */
-export function finishTypedLayer(editor, layerId, typingEntry) {
+export function finishTypedLayer(editor, layerId, {typingEntry, derivedName}) {
   const {history} = editor;
   const {name, params} = history.document.layers.get(layerId);
   const paragraphs = getParagraphs(getFrameStory(history.document, layerId));
@@ -122,7 +127,7 @@ export function finishTypedLayer(editor, layerId, typingEntry) {
     editor.execute('Delete', (draft) =>
       deleteLayers(draft, {layerIds: [layerId]}),
     );
-  } else if (followsTyping && name === DEFAULT_NAME && text !== '') {
+  } else if (followsTyping && name === derivedName && text !== '') {
     editor.execute('Rename', (draft) =>
       updateLayer(draft, {layerId, name: deriveTextLayerName(text)}),
     );

@@ -17,7 +17,7 @@ import {
   toBufferSelection,
   toTextRange,
 } from './input-buffer';
-import {finishTypedLayer} from './text-layers';
+import {deriveFrameName, finishTypedLayer} from './text-layers';
 
 const IDLE_STATE = {
   storyId: null,
@@ -57,6 +57,7 @@ class TextSession {
     /** The undo step of the last typing, and whether the next typing continues it. */
     this.typingEntry = null;
     this.continuesEntry = false;
+    this.derivedName = null;
     this.isEditing = false;
     this.wasFitted = false;
     this.revealSignal = {aborted: false};
@@ -82,6 +83,7 @@ class TextSession {
     if (isStarting) {
       this.endEditing();
       this.typingEntry = null;
+      this.derivedName = deriveFrameName(editor.getDocument(), frameId);
       this.wasFitted ||= editor.viewport.isFitted;
     }
     this.continuesEntry = false;
@@ -280,7 +282,7 @@ class TextSession {
     const {frameId} = this.store.getState();
     if (!frameId) return;
     this.clearSelection();
-    finishTypedLayer(editor, frameId, this.typingEntry);
+    finishTypedLayer(editor, frameId, this);
     if (!restoresView) return;
     if (this.wasFitted) editor.viewport.fitSpread();
     this.wasFitted = false;

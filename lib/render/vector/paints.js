@@ -1,3 +1,5 @@
+import {LRUCache} from 'lru-cache';
+
 import {getStrokeAlignment} from '../../document';
 import {
   IDENTITY_MATRIX,
@@ -19,6 +21,8 @@ import {
   toSkiaMatrix,
 } from '../skia';
 import {getCachedSkiaPath} from './path-cache';
+
+const MAX_CACHED_PAINT_COUNT = 1024;
 
 const TILE_MODES = {
   pad: TileMode.Clamp,
@@ -171,17 +175,47 @@ function drawStroke(canvas, path, {paint, alignment}) {
   canvas.restore();
 }
 
-/** An inside or outside stroke is drawn at twice its width, and clipped. */
-function getStrokeOptions(context, scope, stroke, subpaths) {
-  const alignment = getStrokeAlignment(stroke, subpaths);
+/** A context resource. A drawing has many more shapes than solid styles. */
+function createPaintCache() {
+  const paints = new LRUCache({
+    max: MAX_CACHED_PAINT_COUNT,
+    dispose: (paint) => paint.dispose(),
+  });
+  const scope = {add: (paint) => paint};
   return {
-    alignment,
-    paint: createStrokePaint(
-      context,
-      scope,
-      alignment === 'center' ? stroke : {...stroke, width: 2 * stroke.width},
-    ),
+    getPaint(key, create) {
+      if (!paints.has(key)) paints.set(key, create(scope));
+      return paints.get(key);
+    },
+    dispose: () => paints.clear(),
   };
+}
+
+/** Returns `[fillPaint, strokePaint]`, which are valid until the next call or the end of `scope`. */
+function getSkiaPaints(context, scope, fill, stroke) {
+  const isSolid =
+    (!fill || fill.type === 'solid') &&
+    (!stroke || (stroke.paint.type === 'solid' && stroke.dashes.length === 0));
+  function getPaint({color}, keySuffix, create) {
+    if (!isSolid) return create(scope);
+    const {
+      components: [red, green, blue],
+      alpha,
+    } = context.getDisplayColor(color);
+    return context
+      .getResource(createPaintCache)
+      .getPaint(`${red} ${green} ${blue} ${alpha} ${keySuffix}`, create);
+  }
+  return [
+    fill &&
+      getPaint(fill, 'fill', (owner) => createFillPaint(context, owner, fill)),
+    stroke &&
+      getPaint(
+        stroke.paint,
+        `${stroke.width} ${stroke.cap} ${stroke.join} ${stroke.miterLimit}`,
+        (owner) => createStrokePaint(context, owner, stroke),
+      ),
+  ];
 }
 
 /** Draws `subpaths` in a VectorStyle. */
@@ -193,18 +227,25 @@ export function drawSubpaths(
 ) {
   const isOneTile = showsOneTile(fill, subpaths) && !stroke?.isBehindFill;
   if (isOneTile) drawOneTile(canvas, context, {subpaths, fillRule}, fill);
+  // Skia would draw a width of 0 as a hairline.
+  const alignment = stroke?.width > 0 && getStrokeAlignment(stroke, subpaths);
+  // An inside or outside stroke is drawn at twice its width, and clipped.
+  const drawnStroke =
+    alignment &&
+    (alignment === 'center' ? stroke : {...stroke, width: 2 * stroke.width});
   runInScope((scope) => {
-    const fillPaint =
-      fill && !isOneTile && createFillPaint(context, scope, fill);
-    // Skia would draw a width of 0 as a hairline.
-    const strokeOptions =
-      stroke?.width > 0 && getStrokeOptions(context, scope, stroke, subpaths);
+    const [fillPaint, paint] = getSkiaPaints(
+      context,
+      scope,
+      !isOneTile && fill,
+      drawnStroke,
+    );
     // The path comes after the paints, because a pattern takes paths from the same cache.
     const path = getCachedSkiaPath(context, scope, {subpaths, fillRule});
-    if (strokeOptions && stroke.isBehindFill)
-      drawStroke(canvas, path, strokeOptions);
+    if (paint && stroke.isBehindFill)
+      drawStroke(canvas, path, {paint, alignment});
     if (fillPaint) canvas.drawPath(path, fillPaint);
-    if (strokeOptions && !stroke.isBehindFill)
-      drawStroke(canvas, path, strokeOptions);
+    if (paint && !stroke.isBehindFill)
+      drawStroke(canvas, path, {paint, alignment});
   });
 }
