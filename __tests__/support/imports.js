@@ -7,6 +7,9 @@ import {AssetStore, DocumentRepository} from '../../lib/storage';
 import {createPickedFile} from './documents';
 import {renderPage} from './rendering';
 
+const MAX_CPU_SECONDS = 20;
+const MAX_MEMORY_GROWTH_MB = 768;
+
 /** Resolves to `{document, services, assetStore, render(options)}`. `request` goes to readDocument. */
 export async function importBytes(bytes, request) {
   const services = await createNodeServices();
@@ -58,9 +61,24 @@ export async function importAndReopen(bytes, givenServices) {
   return {document, services, assetStore};
 }
 
+/** Returns a function that lists the caps that the process has exceeded since this call. */
+function startResourceCheck() {
+  const startUsage = process.cpuUsage();
+  const startByteSize = process.memoryUsage().rss;
+  return () => {
+    const seconds = process.cpuUsage(startUsage).user / 1e6;
+    const megabytes = (process.memoryUsage().rss - startByteSize) / 1024 ** 2;
+    return [
+      seconds > MAX_CPU_SECONDS && `used ${seconds} s of CPU time`,
+      megabytes > MAX_MEMORY_GROWTH_MB && `grew by ${megabytes} MB`,
+    ].filter(Boolean);
+  };
+}
+
 /**
  * Imports, reopens and draws damaged copies of `bytes`, which `createFile` can wrap in a container.
- * Resolves to the errors that are not in the user's words, and the files that a refused import left.
+ * Resolves to the errors that are not in the user's words, the files that a refused import left,
+ * and the exceeded time and memory caps.
  */
 export async function findUncleanErrors(
   bytes,
@@ -70,6 +88,7 @@ export async function findUncleanErrors(
   const errors = [];
   for (const copy of createDamagedCopies(bytes, count)) {
     const services = await createNodeServices();
+    const listExceededCaps = startResourceCheck();
     try {
       const {document, assetStore} = await importAndReopen(
         createFile(copy),
@@ -88,6 +107,7 @@ export async function findUncleanErrors(
           : [error]),
       );
     }
+    errors.push(...listExceededCaps());
   }
   return errors;
 }

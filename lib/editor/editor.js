@@ -311,6 +311,12 @@ export class Editor {
   }
 }
 
+/** An imported file never opens in Sketch, where the first touch would paint on it. */
+function getInitialStudioId({kind, sourceAssetId, stories}) {
+  if (kind === 'mixed' && stories.size > 0) return 'layout';
+  return sourceAssetId && ['sketch', 'mixed'].includes(kind) ? 'photo' : kind;
+}
+
 export async function openEditor({app, documentId, studios}) {
   const {document, storage, assetStore} =
     await app.repository.openDocument(documentId);
@@ -321,7 +327,8 @@ export async function openEditor({app, documentId, studios}) {
   });
   const editor = new Editor({app, context, storage, studios});
   editor.selectStudio(
-    (studios.find(({id}) => id === document.kind) ?? studios[0]).id,
+    (studios.find(({id}) => id === getInitialStudioId(document)) ?? studios[0])
+      .id,
   );
   return editor;
 }
