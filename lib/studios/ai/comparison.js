@@ -3,7 +3,12 @@ import {
   createAiResultLayers,
   createAiResultRecipes,
 } from '../../document';
-import {CanvasRenderer, RenderContext, TRANSPARENT, clipToBounds} from '../../render';
+import {
+  CanvasRenderer,
+  RenderContext,
+  TRANSPARENT,
+  clipToBounds,
+} from '../../render';
 
 /**
  * Shows the document with an AiResult applied, to the right of a divider. It has a renderer of its
@@ -102,7 +107,7 @@ export class Comparison {
       maxY: height,
     });
     canvas.clear(TRANSPARENT);
-canvas.drawPicture(picture);
+    canvas.drawPicture(picture);
     canvas.restoreToCount(saveCount);
     picture.dispose();
   }

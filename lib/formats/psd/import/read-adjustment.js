@@ -109,7 +109,7 @@ const ADJUSTMENT_READERS = {
       }),
     },
   }),
-  'color lookup': async function (adjustment, {signal}) {
+  'color lookup': async (adjustment, {signal}) => {
     const table = await runTask(readLookupTable(adjustment), signal);
     return table && {kind: 'colorLookup', values: {table}};
   },

@@ -132,7 +132,12 @@ export function readTrueTypeProgram(tables) {
   const readWord = (tag, offset) =>
     createDataView(tables.get(tag)).getUint16(offset);
   const glyphCount = readWord('maxp', 4);
-  const offsetByteSize = readWord('head', 50) === 0 ? 2 : 4;
+  const offsetFormat = readWord('head', 50);
+  if (offsetFormat > 1)
+    throw new CorruptFileError(
+      `indexToLocFormat must be 0 or 1, got ${offsetFormat}`,
+    );
+  const offsetByteSize = offsetFormat === 0 ? 2 : 4;
   const offsets = createDataView(tables.get('loca'));
   const getOffset = (index) =>
     offsetByteSize === 2
