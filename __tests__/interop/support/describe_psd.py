@@ -1,4 +1,4 @@
-"""Print the layer tree of a PSD as JSON, with its stored composite and the one that psd-tools renders."""
+"""Print a PSD's layer tree as JSON, with its stored composite and that of psd-tools."""
 
 import json
 import sys
